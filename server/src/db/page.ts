@@ -1,0 +1,34 @@
+import { id, instant, line } from '@bwalo/core/api/fields';
+import type { Page } from '@bwalo/core/api/route';
+import { z } from 'zod';
+import { badField } from '../runtime/refusal';
+
+export const timeCursor = z.tuple([instant, id]);
+export const nameCursor = z.tuple([line(400), id]);
+export const offsetCursor = z.int().min(0).max(1_000_000);
+
+export function readCursor<Key>(
+  cursor: string | undefined,
+  shape: z.ZodType<Key>,
+): Key | undefined {
+  if (!cursor) return undefined;
+  try {
+    return shape.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw badField('cursor', "That page can't be found. Load the list again.");
+  }
+}
+
+/** `rows` was read with `LIMIT limit + 1`: the extra row says that there is another page. */
+export function toPage<Row, Item>(
+  rows: Row[],
+  limit: number,
+  cursorAfter: (row: Row) => unknown,
+  toItem: (row: Row) => Item,
+): Page<Item> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map(toItem),
+    nextCursor: last ? Buffer.from(JSON.stringify(cursorAfter(last))).toString('base64url') : null,
+  };
+}

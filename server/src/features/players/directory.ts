@@ -1,0 +1,66 @@
+import type { Player, playerRoutes } from '@bwalo/core/api/players';
+import type { Input, PageQuery } from '@bwalo/core/api/route';
+import sql, { empty, type Sql } from 'sql-template-tag';
+import { nameCursor, readCursor, toPage } from '../../db/page';
+import { matchesWords, selectRow, selectRows } from '../../db/query';
+import type { Ctx, PlayerCtx } from '../../runtime/context';
+import { badField, forbidden, notFound } from '../../runtime/refusal';
+
+/** The columns of `Player`, for the user that a query calls `u`. */
+export const playerColumns = (viewerId: string) => sql`u.id, u.name, u.rating, u.city,
+  EXISTS (SELECT FROM follows WHERE follower_id = ${viewerId} AND target_id = u.id) AS "isFollowed"`;
+
+/** True if either has blocked the other. */
+export const blockBetween = (one: Sql | string, other: Sql | string) => sql`EXISTS (
+  SELECT FROM blocks WHERE (blocker_id = ${one} AND blocked_id = ${other})
+                        OR (blocker_id = ${other} AND blocked_id = ${one}))`;
+
+export const areBlocked = async (ctx: Ctx, one: string | null, other: string | null) =>
+  !!one && !!other && !!(await selectRow(ctx, sql`SELECT 1 WHERE ${blockBetween(one, other)}`));
+
+/** A page, by name, of the players `u` who meet a condition. */
+export async function pageOfPlayers(ctx: PlayerCtx, condition: Sql, { cursor, limit }: PageQuery) {
+  const after = readCursor(cursor, nameCursor);
+  const rows = await selectRows<Player & { key: string }>(
+    ctx,
+    sql`SELECT ${playerColumns(ctx.me.id)}, u.search_name AS key FROM users u
+        WHERE u.city IS NOT NULL AND ${condition}
+          ${after ? sql`AND (u.search_name, u.id) > (${after[0]}, ${after[1]})` : empty}
+        ORDER BY u.search_name, u.id LIMIT ${limit + 1}`,
+  );
+  return toPage(
+    rows,
+    limit,
+    (row) => [row.key, row.id],
+    ({ key: _key, ...player }): Player => player,
+  );
+}
+
+export function searchPlayers(ctx: PlayerCtx, input: Input<typeof playerRoutes.search>) {
+  const condition = input.q
+    ? sql`${matchesWords(sql`u.search_name`, input.q)} AND NOT ${blockBetween(sql`u.id`, ctx.me.id)}`
+    : sql`u.id IN (SELECT target_id FROM follows WHERE follower_id = ${ctx.me.id})`;
+  return pageOfPlayers(ctx, sql`u.suspended_at IS NULL AND ${condition}`, input);
+}
+
+export async function getPlayer(ctx: PlayerCtx, { id }: { id: string }): Promise<Player> {
+  const player = await selectRow<Player>(
+    ctx,
+    sql`SELECT ${playerColumns(ctx.me.id)} FROM users u WHERE u.id = ${id} AND u.city IS NOT NULL`,
+  );
+  if (!player) throw notFound('player');
+  return player;
+}
+
+/** Refuses unless the viewer may bring every one of these players into something. */
+export async function requireInvitable(ctx: PlayerCtx, userIds: string[], field: string) {
+  if (userIds.length === 0) return;
+  const found = await selectRows<{ name: string; isBlocked: boolean }>(
+    ctx,
+    sql`SELECT name, ${blockBetween(sql`u.id`, ctx.me.id)} AS "isBlocked" FROM users u
+        WHERE id = ANY(${userIds}) AND city IS NOT NULL AND suspended_at IS NULL`,
+  );
+  if (found.length < new Set(userIds).size) throw badField(field, "We can't find that player.");
+  const blocked = found.find((player) => player.isBlocked);
+  if (blocked) throw forbidden(`You can't add ${blocked.name}.`);
+}
