@@ -1,0 +1,92 @@
+import type { MatchPlayer, MatchSummary } from '@bwalo/core/api/matches';
+import { formatRating } from '@bwalo/core/rules/level';
+import { TEAMS } from '@bwalo/core/rules/seats';
+import { firstName } from '@bwalo/core/rules/text';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { colours, radius, space, TOUCH_TARGET } from '@/constants/theme';
+import { useMe } from '@/hooks/api/me';
+import { Avatar } from '@/shared/Avatar';
+import { Stack } from '@/shared/Layout';
+import { Text } from '@/shared/Text';
+
+function PlayerTag({ player }: { player: MatchPlayer | undefined }) {
+  const me = useMe();
+  const name = player?.userId === me.id ? 'You' : player && firstName(player.name);
+  return (
+    <View style={styles.tag}>
+      <Avatar name={player?.name ?? null} size={36} ringed />
+      <Stack gap="none" grow>
+        <Text variant="strong" colour="onDark" lines={1}>
+          {name ?? 'Free seat'}
+        </Text>
+        {player && (
+          <Text variant="caption" colour="onDarkMuted" lines={1}>
+            {player.rating === null ? 'Guest' : `Level ${formatRating(player.rating)}`}
+          </Text>
+        )}
+      </Stack>
+    </View>
+  );
+}
+
+/** The players on a court seen from above, a team each side of the net. */
+export function Court({ match }: { match: MatchSummary }) {
+  return (
+    <View style={styles.court}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 360 156"
+          preserveAspectRatio="none"
+          fill="none"
+        >
+          <Path
+            d="M8 8h344v140H8zM60 8v140M300 8v140M60 78h240"
+            stroke={colours.onDarkLine}
+            strokeWidth={1.5}
+          />
+          <Path d="M180 2v152" stroke={colours.onDark} strokeWidth={2.5} strokeDasharray="2 3" />
+        </Svg>
+      </View>
+      {TEAMS.map((side) => {
+        const [first, second] = match.players.filter(({ team }) => team === side);
+        return (
+          <View key={side} role="group" aria-label={`Team ${side}`} style={styles.half}>
+            <PlayerTag player={first} />
+            <PlayerTag player={second} />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  court: {
+    flexDirection: 'row',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: colours.court,
+  },
+  half: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xl,
+    paddingVertical: 20,
+    paddingHorizontal: space.sm,
+  },
+  tag: {
+    width: '100%',
+    maxWidth: 140,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.xs,
+    paddingRight: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colours.deep,
+  },
+});

@@ -1,0 +1,42 @@
+import type { Match } from '@bwalo/core/api/matches';
+import { formatKwacha } from '@bwalo/core/rules/kwacha';
+import { plural } from '@bwalo/core/rules/text';
+import { useRequestPayment } from '@/hooks/api/matches';
+import { usePaymentSheet } from '@/hooks/api/payments';
+import { Button, type ButtonProps } from '@/shared/Button';
+import { Inline } from '@/shared/Layout';
+import { toast } from '@/shared/toast';
+import { ShareMatchButton } from './ShareMatchButton';
+
+function useMainAction(match: Match): ButtonProps | undefined {
+  const { run, busy, disabledReason } = useRequestPayment();
+  const pay = usePaymentSheet();
+
+  async function requestAll() {
+    const result = await run({ id: match.id });
+    if (result?.refusals.length) toast.error(result.refusals.join('\n'));
+    else if (result) toast.done(`Asked ${plural(result.asked, 'player')}`);
+  }
+
+  const toRequest = match.shares.filter(({ actions }) => actions.includes('request')).length;
+  if (toRequest > 0)
+    return { label: `Request payment (${toRequest})`, onPress: requestAll, busy, disabledReason };
+  const toPay = match.shares.find(({ actions }) => actions.includes('pay'));
+  return (
+    toPay && {
+      label: `${toPay.kind === 'refund' ? 'Refund' : 'Pay'} ${formatKwacha(toPay.amountMwk)}`,
+      onPress: () => pay(toPay.id),
+      disabledReason,
+    }
+  );
+}
+
+export function MatchFooter({ match }: { match: Match }) {
+  const mainAction = useMainAction(match);
+  return (
+    <Inline align="flex-start">
+      <ShareMatchButton match={match} grow={!mainAction} />
+      {mainAction && <Button grow {...mainAction} />}
+    </Inline>
+  );
+}

@@ -1,0 +1,31 @@
+import type { MatchSummary } from '@bwalo/core/api/matches';
+import { SEATS_IN_A_MATCH } from '@bwalo/core/rules/split';
+import { useWindowDimensions } from 'react-native';
+import { AvatarStack } from '@/shared/Avatar';
+import { DateTile } from '@/shared/DateTile';
+import { Inline, Stack } from '@/shared/Layout';
+import { Text } from '@/shared/Text';
+
+export const spotsLeft = (match: MatchSummary) =>
+  match.isOpen && match.status === 'scheduled' ? SEATS_IN_A_MATCH - match.players.length : 0;
+
+/** The top line of any card about a match: its day, its club and who is in. */
+export function MatchHeadline({ match, detail }: { match: MatchSummary; detail: string }) {
+  const names = [
+    ...match.players.map(({ name }) => name),
+    ...Array<null>(spotsLeft(match)).fill(null),
+  ];
+  const isNarrow = useWindowDimensions().width < 360;
+  return (
+    <Inline gap={isNarrow ? 'sm' : 'md'}>
+      <DateTile date={match.start} />
+      <Stack gap="none" grow>
+        <Text variant="strong" lines={2}>
+          {match.club.name}
+        </Text>
+        <Text variant="caption">{detail}</Text>
+      </Stack>
+      <AvatarStack names={names} size={isNarrow ? 28 : 32} />
+    </Inline>
+  );
+}

@@ -1,0 +1,61 @@
+import { formatKwacha } from '@bwalo/core/rules/kwacha';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { space } from '@/constants/theme';
+import { useBalances } from '@/hooks/api/payments';
+import { Button } from '@/shared/Button';
+import { FeatureCard } from '@/shared/Card';
+import { Icon } from '@/shared/Icon';
+import { Inline, Stack } from '@/shared/Layout';
+import { Text } from '@/shared/Text';
+import { Touchable } from '@/shared/Touchable';
+
+export function BalanceCard() {
+  const navigation = useNavigation();
+  const balances = useBalances({}).data;
+  const owed = balances ? formatKwacha(balances.owedToMeMwk) : 'MWK …';
+  const owing = balances ? formatKwacha(balances.iOweMwk) : 'MWK …';
+  return (
+    <FeatureCard>
+      <Touchable
+        aria-label={`Money. Owed to you ${owed}. You owe ${owing}.`}
+        onPress={() => navigation.navigate('Money')}
+        style={styles.totals}
+      >
+        <Inline grow wrap justify="space-between" align="flex-start">
+          <Stack gap="none">
+            <Text variant="caption" colour="onDark">
+              Owed to you
+            </Text>
+            <Text variant="display" colour="onDark">
+              {owed}
+            </Text>
+          </Stack>
+          <Stack gap="none">
+            <Text variant="caption" colour="onDark">
+              You owe
+            </Text>
+            <Text variant="heading" colour="onDark" style={styles.owing}>
+              {owing}
+            </Text>
+          </Stack>
+        </Inline>
+        <Icon name="chevron-right" colour="onDark" />
+      </Touchable>
+      <Inline>
+        <Button
+          grow
+          variant="accent"
+          icon="plus"
+          label="Add match"
+          onPress={() => navigation.navigate('MatchForm')}
+        />
+      </Inline>
+    </FeatureCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  owing: { lineHeight: 36 },
+});

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { Court } from '@/components/matches/Court';
+import { GuestInvitation } from '@/components/matches/GuestInvitation';
+import { MatchFooter } from '@/components/matches/MatchFooter';
+import { whenOf } from '@/components/matches/matchMoney';
+import { MatchShares, MoneySummary } from '@/components/matches/MatchShares';
+import { useMatchMenu } from '@/components/matches/useMatchMenu';
+import { useListedMatch, useMatch } from '@/hooks/api/matches';
+import { useWatch } from '@/hooks/useWatch';
+import type { ScreenProps } from '@/navigation/screens';
+import { NotLoaded } from '@/shared/Loaded';
+import { MenuSheet } from '@/shared/MenuSheet';
+import { Note } from '@/shared/Note';
+import { ScrollBody } from '@/shared/ScrollBody';
+import { StackScreen } from '@/shared/StackScreen';
+
+export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>) {
+  const { id } = route.params;
+  const remote = useMatch({ id });
+  const match = remote.data;
+  const listed = useListedMatch(id);
+  const summary = match ?? listed;
+  const menu = useMatchMenu(match);
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  useWatch(id);
+
+  return (
+    <StackScreen
+      title={summary?.club.name ?? 'Match'}
+      subtitle={summary && [whenOf(summary), summary.courtName].filter(Boolean).join(' · ')}
+      actions={[
+        menu.length > 0 && {
+          icon: 'dots-vertical',
+          label: 'Match options',
+          onPress: () => setMenuOpen(true),
+        },
+      ]}
+      footer={match && <MatchFooter match={match} />}
+    >
+      <ScrollBody onRefresh={remote.refresh}>
+        {summary?.status === 'cancelled' && (
+          <Note
+            tone="neutral"
+            icon="cancel"
+            title="Cancelled"
+            text="Unpaid shares are waived, and paid ones are refunded."
+          />
+        )}
+        {match?.actions.includes('accept') && <GuestInvitation match={match} />}
+        {summary && <Court match={summary} />}
+        {match ? (
+          <MatchShares match={match} />
+        ) : (
+          <>
+            {!!summary?.shares.length && <MoneySummary match={summary} />}
+            <NotLoaded remote={remote} />
+          </>
+        )}
+      </ScrollBody>
+      {isMenuOpen && (
+        <MenuSheet title="This match" items={menu} onClose={() => setMenuOpen(false)} />
+      )}
+    </StackScreen>
+  );
+}

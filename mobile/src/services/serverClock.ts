@@ -1,0 +1,13 @@
+import { SECOND } from '@bwalo/core/rules/time';
+
+// A smaller gap is more likely a slow answer than a wrong clock.
+const TOLERANCE = 20 * SECOND;
+let offsetMs = 0;
+
+/** The time by the server's clock, which judges every deadline. A phone's own may be far out. */
+export const serverNow = (): number => Date.now() + offsetMs;
+
+export function noteServerTime(serverMs: number): void {
+  const gap = serverMs - Date.now();
+  if (Math.abs(gap - offsetMs) > TOLERANCE) offsetMs = gap;
+}

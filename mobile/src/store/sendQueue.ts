@@ -1,0 +1,64 @@
+import { SECOND } from '@bwalo/core/rules/time';
+import { type Answer, isPassing } from '@/services/http';
+import type { Thunk } from '.';
+import { markStale } from './markStale';
+import { type QueuedWrite, writeQueued, writeRemoved, writeUpdated } from './queueSlice';
+
+const FORM_PATIENCE = 6 * SECOND;
+
+/** Forms that are still open, waiting to hear how their write went. */
+const waitingForms = new Map<string, (answer: Answer | 'queued') => void>();
+let isSending = false;
+
+/** Sends queued writes in order, and stops at the first that gets no proper answer. */
+export const sendQueue =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, getState, { http }) => {
+    if (isSending) return;
+    isSending = true;
+    for (;;) {
+      const { app, queue } = getState();
+      const write = queue.writes.find(({ refusal }) => !refusal);
+      if (!write || !app.isOnline || !app.playerId) break;
+
+      const { idempotencyKey } = write;
+      dispatch(writeUpdated({ idempotencyKey, wasSent: true }));
+      const answer = await http.send(write);
+      if (answer.error && (isPassing(answer.error) || answer.error.code === 'unauthorized')) break;
+
+      if (answer.error) {
+        dispatch(writeUpdated({ idempotencyKey, wasSent: false, refusal: answer.error.message }));
+      } else {
+        dispatch(writeRemoved(idempotencyKey));
+        dispatch(markStale(write.changes));
+      }
+      waitingForms.get(idempotencyKey)?.(answer);
+    }
+    isSending = false;
+    for (const tell of waitingForms.values()) tell('queued');
+  };
+
+/** Stores a write before sending it, then waits a little so that its form can show the answer. */
+export const submitWrite =
+  (write: QueuedWrite, replaces?: string): Thunk<Promise<Answer | 'queued'>> =>
+  async (dispatch, getState) => {
+    const key = write.idempotencyKey;
+    const replaced = getState().queue.writes.find(
+      ({ idempotencyKey }) => idempotencyKey === replaces,
+    );
+    dispatch(writeQueued({ write, replaces }));
+
+    const patience = setTimeout(() => waitingForms.get(key)?.('queued'), FORM_PATIENCE);
+    const answer = await new Promise<Answer | 'queued'>((resolve) => {
+      waitingForms.set(key, resolve);
+      void dispatch(sendQueue());
+    });
+    clearTimeout(patience);
+    waitingForms.delete(key);
+
+    // The form is still open and shows the refusal, so the queue goes back to how it was.
+    if (answer !== 'queued' && answer.error) {
+      dispatch(replaced ? writeQueued({ write: replaced, replaces: key }) : writeRemoved(key));
+    }
+    return answer;
+  };
