@@ -1,0 +1,7 @@
+const app = require('../mobile/app.config');
+
+module.exports = {
+  ...app,
+  platforms: [...app.platforms, 'web'],
+  web: { favicon: app.icon },
+};

@@ -1,0 +1,31 @@
+import type { Device } from '@/services/Device';
+import { toast } from '@/shared/toast';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserMapView } from './BrowserMapView';
+
+const TOKENS = 'bwalo.tokens';
+
+const MADE_UP_CONTACTS = [
+  { name: 'Yami Nkhoma', number: '0881 000 099' },
+  { name: 'Fatsani (work)', number: '+265 99 100 0098' },
+  { name: 'Lusungu Munthali', number: '099-100-0097' },
+  { name: 'Office landline', number: '01 234 567' },
+];
+
+export const browserDevice: Device = {
+  tokenStorage: {
+    read: () => Promise.resolve(localStorage.getItem(TOKENS)),
+    write: (tokens) => Promise.resolve(localStorage.setItem(TOKENS, tokens)),
+    clear: () => Promise.resolve(localStorage.removeItem(TOKENS)),
+  },
+  MapView: BrowserMapView,
+  DateTimePicker: BrowserDateTimePicker,
+  share: (text) =>
+    navigator.clipboard.writeText(text).then(
+      () => toast.done('Copied. On a phone, this opens the share sheet.'),
+      () => toast.info(text),
+    ),
+  readContacts: () => Promise.resolve(MADE_UP_CONTACTS),
+  openSettings: () =>
+    Promise.resolve(toast.info("Use this site's settings in your browser's address bar.")),
+};

@@ -1,0 +1,7 @@
+import { registerApp } from '@/registerApp';
+import { phoneDevice } from '@/services/phone/phoneDevice';
+
+registerApp({
+  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:4000',
+  device: phoneDevice,
+});
