@@ -23,6 +23,8 @@ export async function startTestServer() {
     port: await getPort(),
   });
 
+  const cleanUp = () => Promise.all([database.drop(), rm(mediaDir, { recursive: true })]);
+
   let numbersUsed = 0;
   const newPhone = () => `+265995${String(++numbersUsed).padStart(6, '0')}`;
   const newPlayer = (profile: Partial<Profile> = {}) =>
@@ -61,10 +63,9 @@ export async function startTestServer() {
       (await server.money.record())
         .filter((movement) => movement.phone === phone)
         .map(({ kind, amountMwk, state }) => `${kind} ${amountMwk} ${state}`),
-    stop: async () => {
-      await server.stop();
-      await Promise.all([database.drop(), rm(mediaDir, { recursive: true })]);
-    },
+    stopServing: server.stop,
+    cleanUp,
+    stop: () => server.stop().then(cleanUp),
   };
 }
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

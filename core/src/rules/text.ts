@@ -24,8 +24,9 @@ export const firstName = (name: string): string =>
   name === DELETED_PLAYER_NAME ? name : (name.split(' ')[0] ?? name);
 
 export function initials(name: string): string {
-  const [first = '', ...rest] = name.split(' ');
-  return [first, rest.at(-1) ?? ''].map((word) => [...word][0]?.toUpperCase() ?? '').join('');
+  const letters = name.split(' ').flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? []);
+  const [first = [...name][0] ?? '', ...rest] = letters;
+  return (first + (rest.at(-1) ?? '')).toUpperCase();
 }
 
 export const groupDigits = (count: number): string =>

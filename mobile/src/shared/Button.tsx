@@ -43,7 +43,11 @@ export function Button(props: ButtonProps) {
         aria-busy={busy}
         aria-label={props.spokenLabel ?? label}
         accessibilityHint={disabledReason}
-        style={[styles.button, small && styles.small, variant === 'text' ? styles.bare : surface]}
+        style={[
+          styles.button,
+          small ? styles.small : !grow && styles.roomy,
+          variant === 'text' ? styles.bare : surface,
+        ]}
       >
         {busy && (
           <ActivityIndicator aria-hidden color={colours[ink]} style={StyleSheet.absoluteFill} />
@@ -76,6 +80,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   small: { minHeight: TOUCH_TARGET, minWidth: 56 },
+  roomy: { paddingHorizontal: space.lg },
   bare: { paddingHorizontal: 0, minWidth: TOUCH_TARGET },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   hidden: { opacity: 0 },

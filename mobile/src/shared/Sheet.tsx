@@ -47,7 +47,7 @@ export function Sheet({ title, onClose, children, footer, tall }: Props) {
   }, [onClose]);
 
   const placement = {
-    marginTop: insets.top + space.xxl,
+    marginTop: insets.top + space.lg,
     paddingBottom: tall ? 0 : insets.bottom,
     transform: [{ translateY }],
   };

@@ -3,7 +3,7 @@ import { formatAgo } from '@bwalo/core/rules/time';
 import type { Tone } from '@/constants/theme';
 import { useOpenLink } from '@/navigation/useOpenLink';
 import { IconDisc, type IconName } from '@/shared/Icon';
-import { Pill } from '@/shared/Pill';
+import { Text } from '@/shared/Text';
 import { Row } from '@/shared/Row';
 
 const DISCS: Record<ActivityKind, { name: IconName; tone?: Tone }> = {
@@ -35,9 +35,15 @@ export function ActivityRow({
   return (
     <Row
       title={activity.title}
-      detail={`${activity.detail}\n${formatAgo(activity.createdAt, now)}`}
+      detail={
+        <>
+          {`${activity.detail}\n`}
+          <Text variant={isNew ? 'label' : 'caption'} colour="primary">
+            {`${isNew ? 'New · ' : ''}${formatAgo(activity.createdAt, now)}`}
+          </Text>
+        </>
+      }
       leading={<IconDisc {...DISCS[activity.kind]} />}
-      trailing={isNew && <Pill label="New" />}
       onPress={() => open(activity.link)}
     />
   );

@@ -33,8 +33,7 @@ function PaymentStage({ share, onClose }: { share: Share; onClose: () => void })
               {
                 state: 'current',
                 title: 'Enter your PIN on the prompt',
-                detail:
-                  share.instructions ?? 'It comes from your network. Bwalo never asks for it.',
+                detail: share.instructions ?? 'Your network sends it. Bwalo never asks.',
               },
               {
                 state: 'ahead',

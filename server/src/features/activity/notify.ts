@@ -17,7 +17,7 @@ export interface Notice {
 }
 
 export const withActor = (name: string | null | undefined, title: string) =>
-  name ? `${firstName(name)} ${title}` : title;
+  name ? `${firstName(name)}${title.startsWith("'s ") ? '' : ' '}${title}` : title;
 
 /** Puts a notice behind each player's bell. A null id, as a guest has, is passed over. */
 export async function notify(tx: Tx, userIds: (string | null)[], notice: Notice): Promise<void> {

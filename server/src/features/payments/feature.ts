@@ -4,6 +4,7 @@ import type { Feature } from '../../runtime/feature';
 import { gatheringNeeds } from '../activity/hooks';
 import { walletChanged } from '../players/hooks';
 import { servePayLinks } from './payLink/routes';
+import { addMoneyCommands } from './operator/commands';
 import { Share } from './Share';
 import { markCash, undoMark, waive } from './shares/marking';
 import { getReceipt } from './shares/receipt';
@@ -35,5 +36,6 @@ export const payments: Feature = {
     servePayLinks(router, services);
   },
   listeners: [gatheringNeeds.on(sharesToPay), walletChanged.on(redirectPayouts)],
+  commands: addMoneyCommands,
   dueJobs: { transfers: moveDueTransfers, shareReminders: sendDueReminders },
 };

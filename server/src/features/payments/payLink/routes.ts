@@ -31,7 +31,7 @@ const show = (response: Response, page: PayPage) =>
 async function payByLink(tx: Tx, payToken: string, wallet: string): Promise<Transfer | undefined> {
   const share = await lockShare(tx, { payToken });
   const causedById = share.payeeId ?? share.payerId;
-  if (!isUnpaid(share) || share.status === 'requested' || !causedById) return undefined;
+  if (!isUnpaid(share) || !causedById) return undefined;
   if (share.amountMwk > MAX_PROMPTED_MWK) throw forbidden(TOO_LARGE_FOR_A_LINK);
   for (const owner of await tx.db.findBy(User, [{ phone: wallet }, { wallet }])) {
     if (await areBlocked(tx, owner.id, causedById)) {

@@ -17,7 +17,6 @@ import { tellPayer } from './notices';
 import { payerContact, requireTextAllowance, textPayLink } from './payLinkText';
 import { getShare, selectShares } from './views';
 
-/** Refuses before it writes anything, so that one refusal needn't undo a batch. */
 async function askPayer(tx: PlayerTx, share: Share): Promise<void> {
   const { phone, isBlocked } = await payerContact(tx, share);
   if (!phone) throw conflict('This guest has no number. Send them the pay link yourself.');
@@ -25,12 +24,13 @@ async function askPayer(tx: PlayerTx, share: Share): Promise<void> {
     throw forbidden("You can't send requests to this player.");
 
   if (needsPayerToStart(share) || !share.payerId) {
-    if (withinADay(share.askedAt, tx.now)) return;
+    if (share.status === 'requested' || withinADay(share.askedAt, tx.now)) return;
     await requireTextAllowance(tx);
     await textPayLink(tx, share, { phone, sendAt: isBlocked ? null : tx.now, isReminder: false });
   } else {
     const { wallet } = await tx.db.findOneByOrFail(User, { id: share.payerId });
-    await startCollection(tx, share, { wallet: wallet ?? phone, causedById: tx.me.id });
+    const prompt = { wallet: wallet ?? phone, causedById: tx.me.id };
+    if (!(await startCollection(tx, share, prompt))) return;
   }
   await changeShare(tx, share, { askedAt: tx.now });
   if (!isBlocked) {
@@ -48,7 +48,7 @@ export async function requestShare(tx: PlayerTx, input: Input<typeof paymentRout
   const share = await lockOwnShare(tx, input.id);
   const isPayer = share.payerId === tx.me.id;
   if (input.wallet && !isPayer) throw forbidden('Only the payer can choose the wallet.');
-  if (isUnpaid(share) && share.status !== 'requested') {
+  if (isUnpaid(share)) {
     await (isPayer ? payOwnShare(tx, share, input.wallet) : askPayer(tx, share));
   }
   return getShare(tx, input);
@@ -60,10 +60,13 @@ export async function requestBill(tx: PlayerTx, subjectId: string) {
   const owed = shares.filter((share) => shareActions(share, tx.me.id, tx.now).includes('request'));
   const refusals: string[] = [];
   for (const share of owed) {
-    await askPayer(tx, share).catch((error: unknown) => {
-      if (!(error instanceof Refusal)) throw error;
-      refusals.push(`${firstName(share.payerName)}: ${error.message}`);
-    });
+    // A savepoint, so that one refusal doesn't undo the others.
+    await tx.db
+      .transaction(() => askPayer(tx, share))
+      .catch((error: unknown) => {
+        if (!(error instanceof Refusal)) throw error;
+        refusals.push(`${firstName(share.payerName)}: ${error.message}`);
+      });
   }
   return { asked: owed.length - refusals.length, refusals };
 }

@@ -29,7 +29,7 @@ async function failShare(tx: Tx, share: Share, collection: Transfer, failure: Fa
   const amount = formatKwacha(share.amountMwk);
   const detail = FAILURE_ADVICE[failure];
   await tellPayer(tx, share, { kind: 'failed', title: `Your ${amount} didn't go through`, detail });
-  await tellPayee(tx, share, { kind: 'failed', title: `didn't pay ${amount}`, byOther: true });
+  await tellPayee(tx, share, { kind: 'failed', title: "'s payment failed", byOther: true });
 }
 
 async function receive(tx: Tx, share: Share, collection: Transfer, outcome: Paid): Promise<void> {

@@ -10,9 +10,8 @@ type TransferTerms = Pick<Transfer, 'shareId' | 'kind' | 'phone' | 'amountMwk'> 
 
 export const sendAfterCommit = (tx: Tx) => tx.afterCommit(() => tx.wake('transfers'));
 
-/** Records a transfer as due. The provider hears of it only after the commit, from due work. */
-export async function addTransfer(tx: Tx, terms: TransferTerms): Promise<Transfer> {
-  const transfer: Transfer = {
+export function newTransfer(tx: Tx, terms: TransferTerms): Transfer {
+  return {
     id: newId(),
     reference: `BW${randomPart()}`,
     collectionId: null,
@@ -31,7 +30,10 @@ export async function addTransfer(tx: Tx, terms: TransferTerms): Promise<Transfe
     endedAt: null,
     ...terms,
   };
-  await insertRows(tx, Transfer, [transfer]);
+}
+
+/** Records a transfer as due. The provider hears of it only after the commit, from due work. */
+export async function addTransfer(tx: Tx, terms: TransferTerms): Promise<void> {
+  await insertRows(tx, Transfer, [newTransfer(tx, terms)]);
   sendAfterCommit(tx);
-  return transfer;
 }

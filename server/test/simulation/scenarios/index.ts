@@ -1,0 +1,7 @@
+import { matchScenario } from './match';
+
+/**
+ * A scenario makes one bill and gives its `subjectId` and `payeeId`, the `moves` that change it,
+ * its own reckoning of what each person should bear (`priceFor`), and perhaps a `finish`.
+ */
+export const SCENARIOS = [matchScenario];
