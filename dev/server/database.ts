@@ -11,7 +11,7 @@ export function devDatabaseUrl(): string {
   return url.href;
 }
 
-const withName = (url: string, name: string) =>
+export const withName = (url: string, name: string) =>
   Object.assign(new URL(url), { pathname: `/${name}` }).href;
 
 async function run(url: string, statement: string): Promise<void> {
@@ -34,10 +34,10 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
   });
 }
 
-/** An empty database beside the dev one, for a test or a benchmark. */
-export async function createScratchDatabase() {
+/** A database beside the dev one, for a test or a benchmark: empty, or a copy of another. */
+export async function createScratchDatabase(template = 'template0') {
   const name = `bwalo_scratch_${randomBytes(6).toString('hex')}`;
   const url = withName(devDatabaseUrl(), name);
-  await createDatabaseIfMissing(url);
+  await run(withName(url, 'postgres'), `CREATE DATABASE ${name} TEMPLATE ${template}`);
   return { url, drop: () => run(withName(url, 'postgres'), `DROP DATABASE ${name} WITH (FORCE)`) };
 }

@@ -50,6 +50,9 @@ export const personName = line(60, 'Enter a name.');
 export const phone = typed(parsePhone);
 export const city = z.enum(CITIES, 'Choose a city or town from the list.');
 
+export const latitude = z.number('Set the pin in Malawi.').min(-17.5).max(-9);
+export const longitude = z.number('Set the pin in Malawi.').min(32.5).max(36.2);
+
 export const instant = z.iso
   .datetime({ offset: true, error: 'Give a date and time with its offset.' })
   .refine((value) => value.startsWith('2') && Date.parse(value) > 0, 'That date is out of range.');

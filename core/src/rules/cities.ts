@@ -39,3 +39,10 @@ export const CITY_CENTRES = {
 export type City = keyof typeof CITY_CENTRES;
 
 export const CITIES = Object.keys(CITY_CENTRES) as City[];
+
+export function nearestCity({ lat, lng }: Coordinates): City {
+  // So near the equator, a degree is almost as long east to west as north to south.
+  const distance = (city: City) =>
+    Math.hypot(CITY_CENTRES[city].lat - lat, CITY_CENTRES[city].lng - lng);
+  return CITIES.reduce((nearest, city) => (distance(city) < distance(nearest) ? city : nearest));
+}
