@@ -1,3 +1,4 @@
+import '../index';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
@@ -5,7 +6,6 @@ import { registerRootComponent } from 'expo';
 import { notificationAsync } from 'expo-haptics';
 import { getItemAsync } from 'expo-secure-store';
 import { Platform, Share } from 'react-native';
-import '../index';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 configure({ asyncUtilTimeout: 30_000 });

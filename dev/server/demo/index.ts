@@ -1,10 +1,26 @@
 import { User } from '@bwalo/server/features/players/entities';
 import getPort from 'get-port';
 import { type DevServer, startDevServer } from '../devServer';
+import { addBookings } from './bookings';
+import { addChats } from './chats';
+import { addListings } from './listings';
 import { addMatches } from './matches';
+import { addOpenGames } from './openGames';
+import { addPosts } from './posts';
+import { addResults } from './results';
+import { addTournaments } from './tournaments';
 import { createWorld, type DemoWorld } from './world';
 
-const FEATURES = [addMatches];
+const FEATURES = [
+  addResults,
+  addMatches,
+  addPosts,
+  addChats,
+  addBookings,
+  addOpenGames,
+  addTournaments,
+  addListings,
+];
 
 /** Fills an empty database by using the API as players would. */
 export async function addDemoData(server: DevServer): Promise<DemoWorld> {

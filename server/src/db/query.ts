@@ -1,8 +1,9 @@
 import { searchKey } from '@bwalo/core/rules/text';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
-import type { EntityManager, ObjectLiteral, QueryDeepPartialEntity } from 'typeorm';
+import type { EntityManager, QueryDeepPartialEntity } from 'typeorm';
 
 export { v7 as newId } from 'uuid';
+export { insertIfNew, insertRows } from './insert';
 
 interface HasDb {
   db: EntityManager;
@@ -27,25 +28,6 @@ export const columnsOf = ({ db }: HasDb, entity: new () => object, alias: string
 /** A timestamp column as the API gives times. */
 export const isoTime = (column: Sql): Sql =>
   sql`to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-
-export async function insertRows<Entity extends ObjectLiteral>(
-  { db }: HasDb,
-  entity: new () => Entity,
-  rows: NoInfer<Entity>[],
-): Promise<void> {
-  await db.createQueryBuilder().insert().into(entity).values(rows).updateEntity(false).execute();
-}
-
-/** Inserts a row unless a constraint says that it is already there, and tells which happened. */
-export async function insertIfNew<Entity extends ObjectLiteral>(
-  { db }: HasDb,
-  entity: new () => Entity,
-  row: NoInfer<Entity>,
-): Promise<boolean> {
-  const insert = db.createQueryBuilder().insert().into(entity).values(row).updateEntity(false);
-  const result = await insert.orIgnore().returning('1').execute();
-  return (result.raw as unknown[]).length > 0;
-}
 
 /** Writes only the named columns, to the database and to the loaded row. */
 export async function updateRow<Entity extends { id: string }>(

@@ -5,6 +5,6 @@ export class IdempotencyKey {
   @PrimaryColumn('uuid') userId!: string;
   @PrimaryColumn('text') key!: string;
   @Column('text') requestHash!: string;
-  @Column('text', { nullable: true }) answer!: string | null;
+  @Column('text') answer!: string;
   @Index() @Column('timestamptz') expiresAt!: Date;
 }

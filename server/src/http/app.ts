@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
@@ -16,6 +17,7 @@ export function createApp(
 ): Express {
   const app = express();
   app.set('trust proxy', services.config.trustedProxies);
+  app.set('etag', (body: Buffer) => `W/"${body.length}-${crc32(body)}"`);
   app.use(compression());
   if (before) app.use(before);
   app.use(helmet());

@@ -1,5 +1,6 @@
 import type { Input, Output, Route } from '@bwalo/core/api/route';
 import type { Request, Response } from 'express';
+import type { JsonText } from '../db/page';
 import type { Ctx, Services, Tx, Viewer } from '../runtime/context';
 
 /** A read gets the pool, a write gets its own transaction, and only signed-in routes get `me`. */
@@ -13,7 +14,7 @@ interface EndpointOptions {
 
 export interface Endpoint extends EndpointOptions {
   route: Route;
-  serve: (context: Ctx, input: unknown) => Promise<unknown>;
+  serve: (context: Ctx, input: unknown) => Promise<string>;
 }
 
 /** Binds a declared route to the one service function that answers it. */
@@ -22,13 +23,15 @@ export function endpoint<R extends Route>(
   service: (
     context: ContextOf<R>,
     input: Input<R>,
-  ) => Promise<Output<R> extends Record<string, never> ? void : Output<R>>,
+  ) => Promise<Output<R> extends Record<string, never> ? void : Output<R> | JsonText<Output<R>>>,
   options?: EndpointOptions,
 ): Endpoint {
   return {
     ...options,
     route,
-    serve: async (context, input) =>
-      (await service(context as ContextOf<R>, input as Input<R>)) ?? {},
+    serve: async (context, input) => {
+      const answer = await service(context as ContextOf<R>, input as Input<R>);
+      return typeof answer === 'string' ? answer : JSON.stringify(answer ?? {});
+    },
   };
 }

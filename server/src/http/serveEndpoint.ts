@@ -43,17 +43,13 @@ export function serveEndpoint(
       : ((await readBody?.(request, response, services)) ?? request.body);
     if (Array.isArray(sent)) throw new Refusal('bad_input', 'The body must be a JSON object.');
     const input = route.input.parse(Object.assign({}, sent, request.params));
-    const answerIn = async (context: Ctx) =>
-      JSON.stringify(await serve(Object.assign(context, { me }), input));
+    const answerIn = (context: Ctx) => serve(Object.assign(context, { me }), input);
 
     const key = request.get('Idempotency-Key');
-    const answer = isRead
-      ? await answerIn(readContext(services))
-      : await inTransaction(services, (tx) =>
-          me && key
-            ? answerOnce({ ...tx, me }, key, [route.method, route.path, input], () => answerIn(tx))
-            : answerIn(tx),
-        );
+    const keyed = me && key && { userId: me.id, key, request: [route.method, route.path, input] };
+    const write = () =>
+      keyed ? answerOnce(services, keyed, answerIn) : inTransaction(services, answerIn);
+    const answer = await (isRead ? answerIn(readContext(services)) : write());
     response
       .setHeader('Content-Type', 'application/json; charset=utf-8')
       .setHeader('Cache-Control', isRead ? 'private, no-cache' : 'no-store')

@@ -3,8 +3,8 @@ import { formatAgo } from '@bwalo/core/rules/time';
 import type { Tone } from '@/constants/theme';
 import { useOpenLink } from '@/navigation/useOpenLink';
 import { IconDisc, type IconName } from '@/shared/Icon';
-import { Text } from '@/shared/Text';
 import { Row } from '@/shared/Row';
+import { Text } from '@/shared/Text';
 
 const DISCS: Record<ActivityKind, { name: IconName; tone?: Tone }> = {
   added: { name: 'account-plus-outline' },

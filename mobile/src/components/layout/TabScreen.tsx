@@ -4,6 +4,8 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ChatsButton } from '@/components/chat/ChatsButton';
+import { ShopButton } from '@/components/shop/ShopButton';
 import { colours, space, TOUCH_TARGET } from '@/constants/theme';
 import { useAttention } from '@/hooks/api/activity';
 import { useMe } from '@/hooks/api/me';
@@ -40,6 +42,8 @@ export function TabScreen({ title, subtitle, children }: Props) {
             {subtitle}
           </Text>
         </Stack>
+        <ShopButton />
+        <ChatsButton />
         <IconButton
           icon="bell-outline"
           label="Activity"

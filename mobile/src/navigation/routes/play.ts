@@ -19,7 +19,7 @@ declare global {
   }
 }
 
-export const playRoutes: FeatureRoutes = {
+export const playScreens: FeatureRoutes = {
   tab: {
     name: 'Play',
     icon: 'tennis-ball-outline',

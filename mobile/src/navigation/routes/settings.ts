@@ -11,7 +11,7 @@ declare global {
   }
 }
 
-export const settingsRoutes: FeatureRoutes = {
+export const settingsScreens: FeatureRoutes = {
   screens: [
     screen('Settings', SettingsScreen, 'settings'),
     screen('Wallet', WalletScreen, 'wallet'),

@@ -7,7 +7,7 @@ export class CoreJob1799360214096 implements MigrationInterface {
         "user_id" uuid NOT NULL,
         "key" text NOT NULL,
         "request_hash" text NOT NULL,
-        "answer" text,
+        "answer" text NOT NULL,
         "expires_at" TIMESTAMP WITH TIME ZONE NOT NULL,
         CONSTRAINT "PK_392b1af86f210d98d3f0c764728" PRIMARY KEY ("user_id", "key"));
       CREATE INDEX "IDX_e5fc0731b6752a8e9194fa265e" ON "idempotency_keys"  ("expires_at");

@@ -1,7 +1,6 @@
 import { DAY, later } from '@bwalo/core/rules/time';
 import type { Tx } from '../../runtime/context';
 import { badField } from '../../runtime/refusal';
-import { Club } from '../clubs/Club';
 import type { Match } from './entities';
 
 export function checkStart({ now }: Tx, start: Date): void {
@@ -17,8 +16,4 @@ export function checkLevels({ levelMin, levelMax }: Match): void {
   if (levelMin > levelMax) throw badField('levelMin', 'The lowest level is above the highest.');
 }
 
-export async function nameOfClub(tx: Tx, id: string): Promise<string> {
-  const club = await tx.db.findOneBy(Club, { id });
-  if (!club) throw badField('clubId', "We can't find that club.");
-  return club.name;
-}
+export const unknownClub = () => badField('clubId', "We can't find that club.");

@@ -4,11 +4,12 @@ import { splitCost, splitWays } from '@bwalo/core/rules/split';
 import { updateRow } from '../../db/query';
 import type { PlayerTx } from '../../runtime/context';
 import { badField, forbidden } from '../../runtime/refusal';
+import { Club } from '../clubs/Club';
 import { cancelBill, reviseBill } from '../payments/bills/bills';
 import { requestBill } from '../payments/shares/requesting';
 import { ADDED, announce, refreshMatch } from './announce';
 import { billOf } from './bill';
-import { checkLevels, checkStart, nameOfClub } from './checks';
+import { checkLevels, checkStart, unknownClub } from './checks';
 import { Match, Seat } from './entities';
 import { beforeMatchChanges } from './hooks';
 import { changeLineup } from './lineup';
@@ -27,14 +28,15 @@ export async function editMatch(tx: PlayerTx, input: Input<typeof matchRoutes.ed
   if (match.score && match.start > tx.now) {
     throw badField('start', "This match has a score, so it can't move to the future.");
   }
-  const clubName = await nameOfClub(tx, match.clubId);
+  const club = await tx.db.findOneBy(Club, { id: match.clubId });
+  if (!club) throw unknownClub();
   await beforeMatchChanges.fire(tx, { match: before.match, next: match });
 
   const seats = players ? await changeLineup(tx, before, players) : before.seats;
   match.eachMwk = splitCost(match.costMwk, splitWays(seats.length, match.isOpen)).eachMwk;
   await tx.db.update(Match, { id }, { ...fields, start: match.start, eachMwk: match.eachMwk });
   await tx.db.update(Seat, { matchId: id }, { start: match.start });
-  const after = { match, clubName, seats };
+  const after = { match, clubName: club.name, seats };
   await reviseBill(tx, billOf(after));
 
   const added = without(seats, before.seats);

@@ -5,7 +5,7 @@ import { MoreThan } from 'typeorm';
 import { insertIfNew, lock, selectRow } from '../../db/query';
 import type { PlayerTx } from '../../runtime/context';
 import { badField, limitReached } from '../../runtime/refusal';
-import { blockBetween, requireInvitable } from '../players/directory';
+import { blockBetween } from '../players/directory';
 import { GuestNumber, type Match, type Seat } from './entities';
 
 const NEW_GUEST_NUMBERS_A_DAY = 20;
@@ -71,12 +71,7 @@ export async function toOccupant(
   };
 }
 
-export const requireInvitees = (tx: PlayerTx, invitees: Invitee[]) =>
-  requireInvitable(
-    tx,
-    invitees.flatMap(({ userId }) => userId ?? []),
-    'players',
-  );
+export const userIdsIn = (invitees: Invitee[]) => invitees.flatMap(({ userId }) => userId ?? []);
 
 /** A guest whose number belongs to someone who already has a seat stays a plain guest. */
 export const withoutDoubles = (seats: Seat[]): Seat[] =>

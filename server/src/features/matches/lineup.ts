@@ -2,9 +2,10 @@ import type { Invitee } from '@bwalo/core/api/matches';
 import { findSeats } from '@bwalo/core/rules/seats';
 import type { PlayerTx } from '../../runtime/context';
 import { conflict } from '../../runtime/refusal';
+import { requireInvitable } from '../players/directory';
 import { ORGANISERS_SEAT } from './bill';
 import { Seat } from './entities';
-import { requireInvitees, seatIn, toOccupant, withoutDoubles } from './invitees';
+import { seatIn, toOccupant, userIdsIn, withoutDoubles } from './invitees';
 import type { LockedMatch } from './lockMatch';
 
 const asOrganiserKnowsIt = (row: Seat) => ({
@@ -30,10 +31,8 @@ export async function changeLineup(tx: PlayerTx, locked: LockedMatch, invitees: 
   });
   const others = everSeated.filter(({ seat }) => seat !== ORGANISERS_SEAT);
   const found = findSeats(others.map(asOrganiserKnowsIt), invitees);
-  await requireInvitees(
-    tx,
-    invitees.filter((_, index) => !found[index]?.row.isActive),
-  );
+  const newcomers = invitees.filter((_, index) => !found[index]?.row.isActive);
+  await requireInvitable(tx, userIdsIn(newcomers), 'players');
 
   const lineup = everSeated.filter(({ seat }) => seat === ORGANISERS_SEAT);
   let nextSeat = everSeated.length;

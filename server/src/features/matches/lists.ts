@@ -2,30 +2,25 @@ import type { matchRoutes } from '@bwalo/core/api/matches';
 import type { Player } from '@bwalo/core/api/players';
 import type { Input } from '@bwalo/core/api/route';
 import sql, { empty } from 'sql-template-tag';
-import { readCursor, timeCursor, toPage } from '../../db/page';
+import { readCursor, timeCursor } from '../../db/page';
 import { selectRows } from '../../db/query';
 import type { PlayerCtx } from '../../runtime/context';
 import { blockBetween, playerColumns } from '../players/directory';
-import { selectMatches } from './views';
+import { pageOfMatches, selectMatches } from './views';
 
 const UPCOMING = { fromNow: sql`>`, onward: sql`>`, order: sql`ASC` };
 const PAST = { fromNow: sql`<=`, onward: sql`<`, order: sql`DESC` };
 
-export async function listMatches(ctx: PlayerCtx, input: Input<typeof matchRoutes.list>) {
+export function listMatches(ctx: PlayerCtx, input: Input<typeof matchRoutes.list>) {
   const { fromNow, onward, order } = input.when === 'upcoming' ? UPCOMING : PAST;
   const last = readCursor(input.cursor, timeCursor);
-  const matches = await selectMatches(
+  return pageOfMatches(
     ctx,
     sql`SELECT match_id FROM seats
         WHERE user_id = ${ctx.me.id} AND is_active AND start ${fromNow} ${ctx.now}
           ${last ? sql`AND (start, match_id) ${onward} (${last[0]}, ${last[1]})` : empty}
         ORDER BY start ${order}, match_id ${order} LIMIT ${input.limit + 1}`,
-  );
-  return toPage(
-    matches,
     input.limit,
-    (match) => [match.start, match.id],
-    (match) => match,
   );
 }
 

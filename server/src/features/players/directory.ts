@@ -52,15 +52,28 @@ export async function getPlayer(ctx: PlayerCtx, { id }: { id: string }): Promise
   return player;
 }
 
-/** Refuses unless the viewer may bring every one of these players into something. */
-export async function requireInvitable(ctx: PlayerCtx, userIds: string[], field: string) {
-  if (userIds.length === 0) return;
-  const found = await selectRows<{ name: string; isBlocked: boolean }>(
-    ctx,
-    sql`SELECT name, ${blockBetween(sql`u.id`, ctx.me.id)} AS "isBlocked" FROM users u
-        WHERE id = ANY(${userIds}) AND city IS NOT NULL AND suspended_at IS NULL`,
-  );
+export interface Invitable extends Pick<Player, 'id' | 'name' | 'rating'> {
+  isBlocked: boolean;
+}
+
+/** Those of these players who exist, as one JSON value for `checkInvitable`. */
+export const invitablesJson = (ctx: PlayerCtx, userIds: string[]) => sql`(
+  SELECT coalesce(json_agg(found), '[]') FROM (
+    SELECT id, name, rating, ${blockBetween(sql`u.id`, ctx.me.id)} AS "isBlocked" FROM users u
+    WHERE id = ANY(ARRAY(SELECT unnest(${userIds}::uuid[]))) AND city IS NOT NULL AND suspended_at IS NULL
+  ) found)`;
+
+export function checkInvitable(found: Invitable[], userIds: string[], field: string): void {
   if (found.length < new Set(userIds).size) throw badField(field, "We can't find that player.");
   const blocked = found.find((player) => player.isBlocked);
   if (blocked) throw forbidden(`You can't add ${blocked.name}.`);
+}
+
+/** Refuses unless the viewer may bring every one of these players into something. */
+export async function requireInvitable(ctx: PlayerCtx, userIds: string[], field: string) {
+  const row = await selectRow<{ found: Invitable[] }>(
+    ctx,
+    sql`SELECT ${invitablesJson(ctx, userIds)} AS found`,
+  );
+  checkInvitable(row?.found ?? [], userIds, field);
 }

@@ -3,7 +3,7 @@ import { formatDayTime, HOUR, later } from '@bwalo/core/rules/time';
 import { Argument } from 'commander';
 import sql from 'sql-template-tag';
 import { columnsOf, selectRows } from '../../../db/query';
-import { readContext, type Ctx } from '../../../runtime/context';
+import { type Ctx, readContext } from '../../../runtime/context';
 import type { Feature } from '../../../runtime/feature';
 import { conflict, notFound } from '../../../runtime/refusal';
 import { findNamedShare } from '../shares/views';

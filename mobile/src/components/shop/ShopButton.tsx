@@ -1,0 +1,3 @@
+export function ShopButton() {
+  return null;
+}

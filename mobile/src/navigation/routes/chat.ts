@@ -1,0 +1,3 @@
+import type { FeatureRoutes } from '../screens';
+
+export const chatScreens: FeatureRoutes = { screens: [] };
