@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { oneTimeCode } from './auth';
 import { club } from './clubs';
 import { city, id, level, personName, phone } from './fields';
+import { balances } from './payments';
 import { nothing, route } from './route';
 
 export const gender = z.enum(['male', 'female'], 'Choose a gender.');
@@ -52,6 +53,18 @@ export const meRoutes = {
     access: 'account',
     input: profileInput,
     output: me,
+  }),
+  deletion: route('get', '/me/deletion', {
+    summary: 'The balances that deleting the account would waive, and what stands in its way',
+    access: 'account',
+    input: nothing,
+    output: balances.extend({ obstacles: z.array(z.string()) }),
+  }),
+  remove: route('delete', '/me', {
+    summary: 'Delete the account',
+    access: 'account',
+    input: nothing,
+    output: nothing,
   }),
   sendWalletCode: route('post', '/me/wallet/code', {
     summary: 'Text a code to a number that is to become the wallet',

@@ -13,6 +13,10 @@ export const useSetUpProfile = defineWrite(meRoutes.saveProfile, {
 });
 export const useSendWalletCode = defineWrite(meRoutes.sendWalletCode, { changes: [] });
 export const useSetWallet = defineWrite(meRoutes.setWallet, { changes: ['Me'], shows });
+export const useDeletionPreview = defineRead(meRoutes.deletion, {
+  topics: ['Me', 'Money', 'Orders', 'Tournaments'],
+});
+export const useDeleteAccount = defineWrite(meRoutes.remove, { changes: ['Me'] });
 
 export const MeContext = createContext<Me | null>(null);
 

@@ -1,4 +1,5 @@
 import { BlockedPlayersScreen } from '@/screens/settings/BlockedPlayersScreen';
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { WalletScreen } from '@/screens/settings/WalletScreen';
 import { type FeatureRoutes, screen } from '../screens';
@@ -7,6 +8,7 @@ declare global {
   interface ScreenParams {
     Settings: undefined;
     Wallet: undefined;
+    DeleteAccount: undefined;
     BlockedPlayers: undefined;
   }
 }
@@ -14,6 +16,7 @@ declare global {
 export const settingsScreens: FeatureRoutes = {
   screens: [
     screen('Settings', SettingsScreen, 'settings'),
+    screen('DeleteAccount', DeleteAccountScreen, 'delete-account'),
     screen('Wallet', WalletScreen, 'wallet'),
     screen('BlockedPlayers', BlockedPlayersScreen, 'blocked'),
   ],

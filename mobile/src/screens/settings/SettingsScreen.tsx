@@ -37,7 +37,17 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             },
           ]}
         />
-        <MenuCard items={[{ icon: 'logout', label: 'Sign out', onPress: signOut }]} />
+        <MenuCard
+          items={[
+            { icon: 'logout', label: 'Sign out', onPress: signOut },
+            {
+              icon: 'delete-outline',
+              label: 'Delete account',
+              isDestructive: true,
+              onPress: () => navigation.navigate('DeleteAccount'),
+            },
+          ]}
+        />
       </ScrollBody>
     </StackScreen>
   );

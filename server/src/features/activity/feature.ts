@@ -1,7 +1,7 @@
 import { activityRoutes } from '@bwalo/core/api/activity';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
-import { deletingAccount } from '../players/hooks';
+import { accountDeleted } from '../players/hooks';
 import { Activity } from './Activity';
 import { getAttention, listActivity, markRead } from './inbox';
 
@@ -13,7 +13,7 @@ export const activity: Feature = {
     endpoint(activityRoutes.attention, getAttention),
   ],
   listeners: [
-    deletingAccount.on(async (tx, { id }) => {
+    accountDeleted.on(async (tx, { id }) => {
       await tx.db.delete(Activity, { userId: id });
     }),
   ],

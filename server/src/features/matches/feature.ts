@@ -3,8 +3,9 @@ import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
 import { gatheringNeeds } from '../activity/hooks';
 import { guestSteppedForward } from '../payments/hooks';
-import { playerSignedUp } from '../players/hooks';
+import { deletingAccount, playerSignedUp } from '../players/hooks';
 import { createMatch } from './create';
+import { leaveAllMatches } from './deletion';
 import { cancelMatch, editMatch, requestPayment } from './edit';
 import { GuestNumber, Match, Seat } from './entities';
 import { acceptSeat, claimGuestSeats, revealPayingGuest, seatsToAccept } from './guests';
@@ -29,6 +30,7 @@ export const matches: Feature = {
   listeners: [
     playerSignedUp.on(claimGuestSeats),
     guestSteppedForward.on(revealPayingGuest),
+    deletingAccount.on(leaveAllMatches),
     gatheringNeeds.on(seatsToAccept),
   ],
 };

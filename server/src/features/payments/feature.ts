@@ -2,7 +2,8 @@ import { paymentRoutes } from '@bwalo/core/api/payments';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
 import { gatheringNeeds } from '../activity/hooks';
-import { walletChanged } from '../players/hooks';
+import { accountDeleted, checkingDeletion, deletingAccount, walletChanged } from '../players/hooks';
+import { holdUnpaidShares, moneyInTheWay, waiveUnpaidShares } from './deletion';
 import { addMoneyCommands } from './operator/commands';
 import { servePayLinks } from './payLink/routes';
 import { Share } from './Share';
@@ -35,7 +36,13 @@ export const payments: Feature = {
     serveCallbacks(router, services);
     servePayLinks(router, services);
   },
-  listeners: [gatheringNeeds.on(sharesToPay), walletChanged.on(redirectPayouts)],
+  listeners: [
+    gatheringNeeds.on(sharesToPay),
+    walletChanged.on(redirectPayouts),
+    checkingDeletion.on(moneyInTheWay),
+    deletingAccount.on(holdUnpaidShares),
+    accountDeleted.on(waiveUnpaidShares),
+  ],
   commands: addMoneyCommands,
   dueJobs: { transfers: moveDueTransfers, shareReminders: sendDueReminders },
 };

@@ -1,4 +1,4 @@
-import type { Ctx } from '../../runtime/context';
+import type { Ctx, PlayerTx } from '../../runtime/context';
 import { defineHook } from '../../runtime/hook';
 
 export const playerSignedUp = defineHook<{ id: string; phone: string }>();
@@ -9,4 +9,7 @@ export const walletChanged = defineHook<{ id: string; wallet: string }>();
 export const checkingDeletion = defineHook<{ id: string }, string[], Ctx>();
 
 /** Fires while the player's row is still whole. */
-export const deletingAccount = defineHook<{ id: string; phone: string }>();
+export const deletingAccount = defineHook<{ id: string; phone: string }, void, PlayerTx>();
+
+/** Fires last, to sweep up the debts and notices that the other listeners have made. */
+export const accountDeleted = defineHook<{ id: string }>();

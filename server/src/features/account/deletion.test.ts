@@ -1,0 +1,65 @@
+import { activityRoutes } from '@bwalo/core/api/activity';
+import { authRoutes } from '@bwalo/core/api/auth';
+import { matchRoutes } from '@bwalo/core/api/matches';
+import { meRoutes } from '@bwalo/core/api/me';
+import { paymentRoutes } from '@bwalo/core/api/payments';
+import { DAY, later } from '@bwalo/core/rules/time';
+import { expect, test } from 'vitest';
+import { owedShare } from '#test/owedShare';
+import { server } from '#test/serverPerFile';
+
+const SQUARE = { owedToMeMwk: 0, iOweMwk: 0 };
+
+test('deletion ends every token, waives both ways, frees future seats and leaves no name', async () => {
+  const [leaver, friend] = await server.newFour();
+  const past = await server.newMatch(leaver, [friend], {
+    start: later(server.clock.now(), -DAY).toISOString(),
+  });
+  const future = await server.newMatch(friend, [leaver]);
+  expect(await leaver.call(meRoutes.deletion, {})).toEqual({
+    owedToMeMwk: 10_000,
+    iOweMwk: 10_000,
+    obstacles: [],
+  });
+  await leaver.call(meRoutes.remove, {});
+
+  await expect(leaver.call(meRoutes.get, {})).rejects.toMatchObject({ status: 401 });
+  await expect(server.anonymous(authRoutes.refresh, leaver.tokens)).rejects.toMatchObject({
+    status: 401,
+  });
+  expect(await friend.call(paymentRoutes.balances, {})).toEqual(SQUARE);
+  const namesIn = async ({ id }) =>
+    (await friend.call(matchRoutes.get, { id })).players.map(({ name }) => name);
+  expect(await namesIn(past)).toEqual(['Deleted player', friend.name]);
+  expect(await namesIn(future)).toEqual([friend.name]);
+  expect(JSON.stringify(await friend.call(activityRoutes.list, {}))).not.toContain('Thoko');
+
+  const afresh = await server.newPlayer({ phone: leaver.phone });
+  expect(afresh.id).not.toBe(leaver.id);
+  expect((await afresh.call(matchRoutes.list, { when: 'past' })).items).toEqual([]);
+});
+
+test('it is refused while a transfer is open, or a refund is owed', async () => {
+  const { request, payer, payee, match } = await owedShare('waiting');
+  await request();
+  for (const party of [payer, payee])
+    await expect(party.call(meRoutes.remove, {})).rejects.toThrow('under way');
+
+  await server.money.setBehaviour(payer.phone, 'normal');
+  await server.settle();
+  await payee.call(matchRoutes.cancel, { id: match.id });
+  await expect(payee.call(meRoutes.remove, {})).rejects.toThrow('refund');
+  await payer.call(meRoutes.remove, {});
+  expect(await payee.call(meRoutes.deletion, {})).toEqual({ ...SQUARE, obstacles: [] });
+});
+
+test('those who paid keep their match and receipt when its organiser goes', async () => {
+  const { request, read, payer, payee, match } = await owedShare();
+  await request().then(server.settle);
+  await payee.call(meRoutes.remove, {});
+  expect(await read()).toMatchObject({ status: 'paid', payeeName: 'Deleted player' });
+  expect(await payer.call(matchRoutes.leave, { id: match.id })).toMatchObject({
+    status: 'scheduled',
+  });
+  expect(await payer.call(paymentRoutes.balances, {})).toEqual(SQUARE);
+});

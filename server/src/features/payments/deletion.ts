@@ -1,0 +1,44 @@
+import sql from 'sql-template-tag';
+import { lock, selectRow, selectRows } from '../../db/query';
+import type { Ctx, Tx } from '../../runtime/context';
+import { conflict } from '../../runtime/refusal';
+import { settleShare } from './shares/changeShare';
+import { selectShares } from './shares/views';
+
+const theirs = (id: string) =>
+  sql`(s.payer_id = ${id} OR s.payee_id = ${id}) AND s.settled_by IS DISTINCT FROM 'own'`;
+
+const unpaidShares = (ctx: Ctx, id: string) =>
+  selectShares(ctx, sql`WHERE ${theirs(id)} AND s.settled_at IS NULL ORDER BY s.subject_id`);
+
+export async function moneyInTheWay(ctx: Ctx, { id }: { id: string }): Promise<string[]> {
+  const isMoving = await selectRow(
+    ctx,
+    sql`SELECT 1 FROM shares s JOIN transfers t ON t.share_id = s.id
+        WHERE ${theirs(id)} AND t.state = 'open'
+          AND t.kind <> CASE WHEN s.payer_id = ${id} THEN 'payout' ELSE 'return' END LIMIT 1`,
+  );
+  const owesRefund = (await unpaidShares(ctx, id)).some(
+    ({ kind, payerId }) => kind === 'refund' && payerId === id,
+  );
+  return [
+    ...(isMoving ? ['A payment to or from you is under way. Wait until it has ended.'] : []),
+    ...(owesRefund ? ['You owe someone a refund. Pay it first.'] : []),
+  ];
+}
+
+/** Locks the bills and looks again, so that no payment starts between the check and the deletion. */
+export async function holdUnpaidShares(tx: Tx, player: { id: string }): Promise<void> {
+  for (const { subjectId } of await unpaidShares(tx, player.id)) await lock(tx, subjectId);
+  const [obstacle] = await moneyInTheWay(tx, player);
+  if (obstacle) throw conflict(obstacle);
+}
+
+export async function waiveUnpaidShares(tx: Tx, { id }: { id: string }): Promise<void> {
+  for (const share of await unpaidShares(tx, id)) await settleShare(tx, share, 'void');
+  // An undo would reopen a debt with someone who is gone.
+  await selectRows(
+    tx,
+    sql`UPDATE shares s SET marked_by_id = NULL WHERE ${theirs(id)} AND marked_by_id IS NOT NULL`,
+  );
+}
