@@ -2,16 +2,19 @@ import type { Club } from '@bwalo/core/api/clubs';
 import type { MatchSummary } from '@bwalo/core/api/matches';
 import { parseKwacha } from '@bwalo/core/rules/kwacha';
 import { groupDigits } from '@bwalo/core/rules/text';
+import { atMalawiTime, toMs } from '@bwalo/core/rules/time';
 import { Controller, useWatch } from 'react-hook-form';
 import { ClubField } from '@/components/clubs/ClubField';
 import { useMatchHabits } from '@/hooks/api/matches';
 import { useMe } from '@/hooks/api/me';
+import { useNow } from '@/hooks/useNow';
 import { bound } from '@/shared/bound';
 import { DayChips, TimeField } from '@/shared/DateTimeFields';
 import { Section } from '@/shared/Section';
 import { FormTextField, inputKinds } from '@/shared/TextField';
 import { DurationChips } from './DurationChips';
 import { LineupField } from './LineupField';
+import { OpenSeatsField } from './OpenSeatsField';
 import { SplitPreview } from './SplitPreview';
 import type { MatchForm } from './useMatchForm';
 
@@ -20,7 +23,12 @@ export function MatchFormFields({ form, editing }: { form: MatchForm; editing?: 
   const { dirtyFields, errors } = form.formState;
   const me = useMe();
   const habits = useMatchHabits({}).data?.matches;
-  const [typedCost, lineup] = useWatch({ control, name: ['cost', 'lineup'] });
+  const now = useNow();
+  const [typedCost, lineup, openTo, day, time] = useWatch({
+    control,
+    name: ['cost', 'lineup', 'openTo', 'day', 'time'],
+  });
+  const otherPlayers = lineup.filter(Boolean).length;
   const cost = parseKwacha(typedCost);
 
   /** Brings the last cost and length at a club, unless the player has set their own. */
@@ -79,6 +87,17 @@ export function MatchFormFields({ form, editing }: { form: MatchForm; editing?: 
           <LineupField {...field} />
         ))}
       />
+      <Controller
+        control={control}
+        name="openTo"
+        render={bound((field) => (
+          <OpenSeatsField
+            {...field}
+            emptySeats={lineup.length - otherPlayers}
+            hasStarted={toMs(atMalawiTime(day, time)) <= now}
+          />
+        ))}
+      />
       <FormTextField
         control={control}
         name="cost"
@@ -87,11 +106,7 @@ export function MatchFormFields({ form, editing }: { form: MatchForm; editing?: 
         {...inputKinds.kwacha}
       />
       {cost.ok && (
-        <SplitPreview
-          costMwk={cost.value}
-          otherPlayers={lineup.filter(Boolean).length}
-          isOpen={!!editing?.isOpen}
-        />
+        <SplitPreview costMwk={cost.value} otherPlayers={otherPlayers} isOpen={!!openTo} />
       )}
     </>
   );

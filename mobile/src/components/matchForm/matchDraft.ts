@@ -7,6 +7,7 @@ import {
   type MatchSummary,
 } from '@bwalo/core/api/matches';
 import { parseKwacha } from '@bwalo/core/rules/kwacha';
+import type { LevelRange } from '@bwalo/core/rules/openSeats';
 import { groupDigits } from '@bwalo/core/rules/text';
 import { addDays, atMalawiTime, dayOf, sameTimeNextWeek, timeOf } from '@bwalo/core/rules/time';
 import { z } from 'zod';
@@ -32,6 +33,9 @@ export const toInvitees = (lineup: Lineup): Invitee[] =>
     return [userId ? { userId, team } : { guest: { name, phone }, team, seat }];
   });
 
+/** The API's fields for the levels that may join, or for a closed match. */
+export const toOpening = (openTo: LevelRange | null) => ({ isOpen: !!openTo, ...openTo });
+
 export const matchFormSchema = z
   .object({
     club: club.nullable().pipe(z.object(club.shape, 'Choose the club.')),
@@ -39,6 +43,7 @@ export const matchFormSchema = z
     time: z.string(),
     durationMin: matchInput.shape.durationMin,
     lineup: z.custom<Lineup>(),
+    openTo: z.custom<LevelRange | null>(),
     cost: typed(parseKwacha).pipe(matchInput.shape.costMwk),
   })
   .transform((draft) => ({
@@ -47,6 +52,7 @@ export const matchFormSchema = z
     durationMin: draft.durationMin,
     costMwk: draft.cost,
     players: toInvitees(draft.lineup),
+    ...toOpening(draft.openTo),
   }));
 
 export type MatchDraft = z.input<typeof matchFormSchema>;
@@ -84,12 +90,14 @@ export const draftOf = (match: MatchSummary, myId: string): MatchDraft => ({
   time: timeOf(match.start),
   durationMin: match.durationMin,
   lineup: lineupOf(match, myId),
+  openTo: match.isOpen ? { levelMin: match.levelMin, levelMax: match.levelMax } : null,
   cost: groupDigits(match.costMwk),
 });
 
 export const repeatDraftOf = (match: MatchSummary, myId: string, now: number): MatchDraft => ({
   ...draftOf(match, myId),
   day: dayOf(sameTimeNextWeek(match.start, now)),
+  openTo: null,
 });
 
 /** A new match at a club, as long, as dear and at the same hour as the player's last one there. */
@@ -102,6 +110,7 @@ export function newDraft(at: MatchDraft['club'], habits: MatchSummary[], now: nu
     time,
     durationMin: last?.durationMin ?? 90,
     lineup: EMPTY_LINEUP,
+    openTo: null,
     cost: last ? groupDigits(last.costMwk) : '',
   };
 }

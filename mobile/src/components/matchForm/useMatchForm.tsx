@@ -50,11 +50,7 @@ export function useMatchForm({ route, navigation }: ScreenProps<'MatchForm'>, in
   }
 
   async function saveChanges(match: MatchSummary, fields: MatchFields) {
-    const effects = effectsOfEdit(
-      match,
-      { isOpen: match.isOpen, ...fields },
-      form.getValues('lineup'),
-    );
+    const effects = effectsOfEdit(match, fields, form.getValues('lineup'));
     const isSure =
       !effects.some(({ isChanged }) => isChanged) ||
       (await confirm({

@@ -1,7 +1,6 @@
 import type { ErrorCode } from '@bwalo/core/api/errors';
 import type { MatchAction, MatchSummary } from '@bwalo/core/api/matches';
-import { formatRating } from '@bwalo/core/rules/level';
-import { SEATS_IN_A_MATCH } from '@bwalo/core/rules/split';
+import { obstacleToJoining } from '@bwalo/core/rules/openSeats';
 import type { Viewer } from '../../runtime/context';
 
 export interface Standing {
@@ -52,29 +51,13 @@ function toAccept(standing: Standing): Obstacle {
   return isGuest ? toChange(standing) : ['forbidden', 'No seat is waiting for you in this match.'];
 }
 
-function toJoin(standing: Standing): Obstacle {
-  const { match, me } = standing;
-  if (ownSeat(standing)) return ['conflict', "You're already in this match."];
-  if (!match.isOpen) return ['forbidden', "This match isn't open."];
-  if (match.status !== 'scheduled')
-    return toChange(standing) ?? ['conflict', 'This match has started.'];
-  if (match.players.length >= SEATS_IN_A_MATCH) return ['match_full', 'Match is full'];
-  if (me.rating < match.levelMin || me.rating > match.levelMax) {
-    const range = `${formatRating(match.levelMin)}–${formatRating(match.levelMax)}`;
-    return [
-      'forbidden',
-      `This match is for levels ${range}, and yours is ${formatRating(me.rating)}.`,
-    ];
-  }
-}
-
 /** What stops the viewer from doing each thing. The app's buttons and the server's checks read it. */
 export const OBSTACLES: Record<MatchAction, (standing: Standing) => Obstacle> = {
   edit: toEdit,
   cancel: toCancel,
   leave: toLeave,
   accept: toAccept,
-  join: toJoin,
+  join: ({ match, me }) => obstacleToJoining(match, me),
 };
 
 export const matchActions = (standing: Standing): MatchAction[] =>
