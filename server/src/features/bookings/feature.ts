@@ -1,3 +1,43 @@
+import { bookingRoutes } from '@bwalo/core/api/bookings';
+import { clubAdminRoutes } from '@bwalo/core/api/clubAdmin';
+import { Bookings1799361833350 } from '../../db/migrations/1799361833350-Bookings';
+import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
+import { beforeMatchChanges } from '../matches/hooks';
+import { deletingAccount } from '../players/hooks';
+import { addClubCommands, leaveClubs } from './admin/admins';
+import { addCourt, editCourt, removeCourt } from './admin/courts';
+import { blockSlot, getDiary } from './admin/diary';
+import { editClub, getSetup } from './admin/setup';
+import { cancelBooking, followMatch, freeCourtsOf } from './cancelling';
+import { Booking, Court } from './entities';
+import { confirmBooking, getOwnHold, holdSlot } from './holding';
+import { listCourts, listSlots } from './slots';
+import { getBooking } from './views';
 
-export const bookings: Feature = {};
+export const bookings: Feature = {
+  entities: [Court, Booking],
+  migrations: [Bookings1799361833350],
+  endpoints: [
+    endpoint(bookingRoutes.courts, listCourts),
+    endpoint(bookingRoutes.slots, listSlots),
+    endpoint(bookingRoutes.hold, holdSlot),
+    endpoint(bookingRoutes.ownHold, getOwnHold),
+    endpoint(bookingRoutes.get, getBooking),
+    endpoint(bookingRoutes.confirm, confirmBooking),
+    endpoint(bookingRoutes.cancel, cancelBooking),
+    endpoint(clubAdminRoutes.setup, getSetup),
+    endpoint(clubAdminRoutes.edit, editClub),
+    endpoint(clubAdminRoutes.addCourt, addCourt),
+    endpoint(clubAdminRoutes.editCourt, editCourt),
+    endpoint(clubAdminRoutes.removeCourt, removeCourt),
+    endpoint(clubAdminRoutes.diary, getDiary),
+    endpoint(clubAdminRoutes.block, blockSlot),
+  ],
+  listeners: [
+    beforeMatchChanges.on(followMatch),
+    deletingAccount.on(freeCourtsOf),
+    deletingAccount.on(leaveClubs),
+  ],
+  commands: addClubCommands,
+};

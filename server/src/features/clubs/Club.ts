@@ -1,4 +1,5 @@
 import type { City } from '@bwalo/core/rules/cities';
+import type { Timetable } from '@bwalo/core/rules/slots';
 import { Column, Entity, Index, PrimaryColumn, Unique } from 'typeorm';
 
 @Entity('clubs')
@@ -13,6 +14,8 @@ export class Club {
   @Column('float8', { nullable: true }) lng!: number | null;
   @Column('text') about!: string;
   @Column('boolean') bookable!: boolean;
+  /** Null until an admin saves the club, and read as the usual hours. */
+  @Column('jsonb', { nullable: true }) timetable!: Timetable | null;
   @Index({ type: 'gin' }) @Column('uuid', { array: true }) adminIds!: string[];
   @Column('uuid') addedById!: string;
   @Column('timestamptz') createdAt!: Date;

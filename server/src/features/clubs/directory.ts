@@ -49,6 +49,7 @@ export async function addClub(tx: PlayerTx, { name, city }: Input<typeof clubRou
     lng: null,
     about: '',
     bookable: false,
+    timetable: null,
     adminIds: [],
     addedById: tx.me.id,
     createdAt: tx.now,
