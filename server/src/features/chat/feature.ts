@@ -1,3 +1,28 @@
+import { chatRoutes } from '@bwalo/core/api/chat';
+import { Chat1799361848613 } from '../../db/migrations/1799361848613-Chat';
+import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
+import { Group, GroupMember, Message } from './entities';
+import { createGroup, leaveGroup, renameGroup } from './groups';
+import { addMembers, removeMember } from './members';
+import { deleteMessage, markRead, sendMessage } from './messages';
+import { getGroup, getMatchCard, listGroups, listMessages } from './views';
 
-export const chat: Feature = {};
+export const chat: Feature = {
+  entities: [Group, GroupMember, Message],
+  migrations: [Chat1799361848613],
+  endpoints: [
+    endpoint(chatRoutes.list, listGroups),
+    endpoint(chatRoutes.create, createGroup),
+    endpoint(chatRoutes.get, getGroup),
+    endpoint(chatRoutes.rename, renameGroup),
+    endpoint(chatRoutes.addMembers, addMembers),
+    endpoint(chatRoutes.removeMember, removeMember),
+    endpoint(chatRoutes.leave, leaveGroup),
+    endpoint(chatRoutes.messages, listMessages),
+    endpoint(chatRoutes.send, sendMessage),
+    endpoint(chatRoutes.deleteMessage, deleteMessage),
+    endpoint(chatRoutes.markRead, markRead),
+    endpoint(chatRoutes.matchCard, getMatchCard),
+  ],
+};
