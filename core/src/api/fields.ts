@@ -55,7 +55,8 @@ export const longitude = z.number('Set the pin in Malawi.').min(32.5).max(36.2);
 
 export const instant = z.iso
   .datetime({ offset: true, error: 'Give a date and time with its offset.' })
-  .refine((value) => value.startsWith('2') && Date.parse(value) > 0, 'That date is out of range.');
+  .refine((value) => value.startsWith('2') && Date.parse(value) > 0, 'That date is out of range.')
+  .overwrite((value) => new Date(value).toJSON() ?? value);
 
 export const level = z.number(LEVEL_MESSAGE).min(MIN_LEVEL).max(MAX_LEVEL).overwrite(clampLevel);
 

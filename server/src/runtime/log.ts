@@ -1,7 +1,11 @@
-import { type Logger, pino } from 'pino';
+import { pino, type Logger } from 'pino';
+
+const PAY_LINK = /\/pay\/[\w-]+/g;
+const TOKEN = /[\w-]{40,}(\.[\w-]+)*/g;
+const CODE_OR_NUMBER = /\d(?:[ -]?\d){5,}/g;
 
 const hideSecrets = (text: string) =>
-  text.replace(/\/pay\/[\w-]+/g, '/pay/…').replace(/\d{6,}/g, (digits) => `…${digits.slice(9)}`);
+  text.replace(PAY_LINK, '/pay/…').replace(TOKEN, '…').replace(CODE_OR_NUMBER, '…');
 
 // Errors from the database and from adapters carry their parameters, so only the stack is kept.
 const describeError = (error: unknown) =>
