@@ -111,7 +111,7 @@ const onMatch = (action: string, summary: string) =>
 export const matchRoutes = {
   create: route('post', '/matches', {
     summary: 'Record a match and split its cost',
-    input: matchInput.extend({ id: id.optional() }),
+    input: matchInput.extend({ id: id.optional(), groupId: id.optional() }),
     output: match,
   }),
   list: route('get', '/matches', {

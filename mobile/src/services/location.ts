@@ -12,7 +12,10 @@ export async function locate(
   try {
     if (!(await requestForegroundPermissionsAsync()).granted) return 'denied';
     const accuracy = precision === 'city' ? Accuracy.Lowest : Accuracy.High;
-    const { coords } = await getCurrentPositionAsync({ accuracy });
+    const { coords } = await getCurrentPositionAsync({
+      accuracy,
+      mayShowUserSettingsDialog: precision === 'street',
+    });
     return { lat: coords.latitude, lng: coords.longitude };
   } catch {
     return 'unknown';

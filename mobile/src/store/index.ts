@@ -12,6 +12,7 @@ import { createHttp, type Http } from '@/services/http';
 import { createLive, type Live } from '@/services/socket';
 import { api } from './api';
 import { appSlice, connectionChanged, playerChanged } from './appSlice';
+import { citySlice } from './citySlice';
 import { queueSlice } from './queueSlice';
 import { savedSlice } from './savedSlice';
 
@@ -27,6 +28,7 @@ const createReducer = () =>
   combineReducers({
     app: appSlice.reducer,
     api: api.reducer,
+    city: citySlice.reducer,
     saved: persistReducer(stored('bwalo.saved', 1), savedSlice.reducer),
     queue: persistReducer(stored('bwalo.queue', 1), queueSlice.reducer),
   });

@@ -6,7 +6,7 @@ import { LessThan } from 'typeorm';
 import { insertRows, newId, updateRow } from '../../db/query';
 import type { DueJob, Tx } from '../../runtime/context';
 import { User } from '../players/entities';
-import { playerSignedUp } from '../players/hooks';
+import { playerSignedOut, playerSignedUp } from '../players/hooks';
 import { signAccessToken } from './accessTokens';
 import { spendCode } from './codes';
 import { OneTimeCode, SignIn } from './entities';
@@ -74,7 +74,10 @@ export async function refresh(tx: Tx, input: { refreshToken: string }): Promise<
 }
 
 export async function signOut(tx: Tx, { refreshToken }: { refreshToken: string }): Promise<void> {
-  await tx.db.delete(SignIn, holding(stored(tx, refreshToken)));
+  const signIn = await tx.db.findOneBy(SignIn, holding(stored(tx, refreshToken)));
+  if (!signIn) return;
+  await tx.db.delete(SignIn, signIn.id);
+  await playerSignedOut.fire(tx, { id: signIn.userId });
 }
 
 export async function forgetSignIns(tx: Tx, player: { id: string; phone: string }): Promise<void> {

@@ -16,6 +16,7 @@ import { ADDED, announce } from './announce';
 import { billOf, ORGANISERS_SEAT } from './bill';
 import { checkLevels, checkStart, unknownClub } from './checks';
 import { Match, Seat } from './entities';
+import { matchRecordedFor } from './hooks';
 import { asPlayer, seatIn, toOccupant, userIdsIn, withoutDoubles } from './invitees';
 import { viewOfNewMatch } from './viewOfNewMatch';
 
@@ -79,5 +80,8 @@ export async function createMatch(
   ]).catch((error: unknown) => {
     throw isDuplicate(error) ? conflict('That match is already saved.') : error;
   });
+  const { groupId } = input;
+  if (groupId)
+    await matchRecordedFor.fire(tx, { matchId: match.id, groupId, userIds: userIdsIn(players) });
   return viewOfNewMatch(tx, { ...created, club, shares, people: [me, ...invited] });
 }

@@ -3,6 +3,8 @@ import { defineHook } from '../../runtime/hook';
 
 export const playerSignedUp = defineHook<{ id: string; phone: string }>();
 
+export const playerSignedOut = defineHook<{ id: string }>();
+
 export const walletChanged = defineHook<{ id: string; wallet: string }>();
 
 /** Each listener answers with the sentences that say why the account can't go yet. */
