@@ -5,6 +5,11 @@ import { z } from 'zod';
 
 const json = (schema: z.ZodType) => ({ content: { 'application/json': { schema } } });
 
+function body(schema: z.ZodObject<Record<string, z.ZodType>>) {
+  const hasFile = Object.values(schema.shape).some((field) => field.meta()?.format === 'binary');
+  return hasFile ? { content: { 'multipart/form-data': { schema } } } : json(schema);
+}
+
 function describe({ method, path, summary, access, input, output }: Route): RouteConfig {
   const inPath = [...path.matchAll(PATH_PARAMETER)].map(([, name]) => name);
   const fields = (wanted: boolean) =>
@@ -22,7 +27,7 @@ function describe({ method, path, summary, access, input, output }: Route): Rout
     security: isSignedIn ? [{ accessToken: [] }] : [],
     request: {
       params: fields(true),
-      ...(method === 'get' ? { query: fields(false) } : { body: json(fields(false)), headers }),
+      ...(method === 'get' ? { query: fields(false) } : { body: body(fields(false)), headers }),
     },
     responses: {
       200: { description: 'Done', ...json(output) },
