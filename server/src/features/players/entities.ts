@@ -1,12 +1,20 @@
 import type { Gender, Side } from '@bwalo/core/api/me';
 import type { FollowTarget } from '@bwalo/core/api/players';
 import type { City } from '@bwalo/core/rules/cities';
+import { MATCHES_TO_BE_RANKED } from '@bwalo/core/rules/rankings';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { Club } from '../clubs/Club';
+
+/** SQL that is true of the users who appear in rankings. */
+export const IS_RANKED = `rating_matches >= ${MATCHES_TO_BE_RANKED} AND city IS NOT NULL AND suspended_at IS NULL`;
 
 @Entity('users')
 @Index('users_by_name_trigram', { synchronize: false })
 @Index(['searchName', 'id'])
+@Index(['rating', 'ratingMatches', 'id', 'gender', 'birthYear'], { where: IS_RANKED })
+@Index(['city', 'rating', 'ratingMatches', 'id', 'gender', 'birthYear'], { where: IS_RANKED })
+@Index(['clubId', 'rating', 'id'], { where: 'city IS NOT NULL AND suspended_at IS NULL' })
+@Index(['id'], { where: 'suspended_at IS NOT NULL' })
 export class User {
   @PrimaryColumn('uuid') id!: string;
   /** Null once the account is deleted. */
@@ -28,7 +36,7 @@ export class User {
 }
 
 @Entity('follows')
-@Index(['targetId', 'createdAt'])
+@Index(['targetId', 'createdAt', 'followerId'])
 export class Follow {
   @PrimaryColumn('uuid') @ForeignKey(() => User) followerId!: string;
   @PrimaryColumn('uuid') targetId!: string;

@@ -1,3 +1,4 @@
 import type { Feature } from '../../runtime/feature';
+import { RankingBoard, RankingTally } from './entities';
 
-export const rankings: Feature = {};
+export const rankings: Feature = { entities: [RankingBoard, RankingTally] };

@@ -1,3 +1,21 @@
+import { scoreRoutes } from '@bwalo/core/api/scores';
+import { Ratings1799361873858 } from '../../db/migrations/1799361873858-Ratings';
+import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
+import { gatheringNeeds } from '../activity/hooks';
+import { scoresToConfirm } from './needs';
+import { getMatchRatings } from './rating';
+import { RatingEvent } from './RatingEvent';
+import { confirmScore, enterScore, rejectScore } from './scoring';
 
-export const scores: Feature = {};
+export const scores: Feature = {
+  entities: [RatingEvent],
+  migrations: [Ratings1799361873858],
+  endpoints: [
+    endpoint(scoreRoutes.enter, enterScore),
+    endpoint(scoreRoutes.confirm, confirmScore),
+    endpoint(scoreRoutes.reject, rejectScore),
+    endpoint(scoreRoutes.ratings, getMatchRatings),
+  ],
+  listeners: [gatheringNeeds.on(scoresToConfirm)],
+};

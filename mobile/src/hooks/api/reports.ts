@@ -1,0 +1,4 @@
+import { reportRoutes } from '@bwalo/core/api/reports';
+import { defineWrite } from './define/writes';
+
+export const useReport = defineWrite(reportRoutes.create, { changes: [] });
