@@ -5,6 +5,8 @@ export const playerSignedUp = defineHook<{ id: string; phone: string }>();
 
 export const playerSignedOut = defineHook<{ id: string }>();
 
+export const playerFollowed = defineHook<{ id: string }, void, PlayerTx>();
+
 export const walletChanged = defineHook<{ id: string; wallet: string }>();
 
 /** Each listener answers with the sentences that say why the account can't go yet. */

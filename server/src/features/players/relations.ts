@@ -7,6 +7,7 @@ import { badField, forbidden, notFound } from '../../runtime/refusal';
 import { Club } from '../clubs/Club';
 import { areBlocked, getPlayer, pageOfPlayers } from './directory';
 import { Block, Follow } from './entities';
+import { playerFollowed } from './hooks';
 
 async function requireOtherPlayer(tx: PlayerTx, id: string) {
   if (id === tx.me.id) throw badField('id', 'That is you.');
@@ -21,7 +22,8 @@ export async function follow(tx: PlayerTx, { type, id }: FollowTarget): Promise<
     throw notFound('club');
   }
   const row = { followerId: tx.me.id, targetId: id, targetType: type, createdAt: tx.now };
-  await insertIfNew(tx, Follow, row);
+  const isNew = await insertIfNew(tx, Follow, row);
+  if (isNew && type === 'user') await playerFollowed.fire(tx, { id });
 }
 
 export async function unfollow(tx: PlayerTx, { id }: FollowTarget): Promise<void> {
