@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LONGEST_BOOKING_MIN, minutesIn } from '../rules/slots';
 import { club } from './clubs';
 import { byId, id, instant, line } from './fields';
-import { matchInput } from './matches';
+import { matchRoutes } from './matches';
 import { nothing, route } from './route';
 
 export const court = z.object({ id, name: z.string(), pricePerHourMwk: z.int() });
@@ -77,8 +77,8 @@ export const bookingRoutes = {
   }),
   confirm: route('post', '/bookings/:id/confirm', {
     summary: 'Turn a hold into a booking and its match',
-    input: matchInput
-      .pick({ players: true, isOpen: true, levelMin: true, levelMax: true })
+    input: matchRoutes.create.input
+      .pick({ players: true, groupId: true, isOpen: true, levelMin: true, levelMax: true })
       .partial()
       .extend({ id }),
     output: booking,

@@ -1,4 +1,4 @@
-import { atMalawiTime, DAY, HOUR, type Instant, later, MINUTE, toMs } from './time';
+import { addDays, atMalawiTime, DAY, dayOf, HOUR, type Instant, later, MINUTE, toMs } from './time';
 
 export const HOLD_MINUTES = 10;
 export const LONGEST_BOOKING_MIN = 240;
@@ -74,6 +74,8 @@ export const fillsSlots = (span: Span<number>, slots: Span<number>[]): boolean =
   span.start < span.end &&
   slots.some(({ start }) => start === span.start) &&
   slots.some(({ end }) => end === span.end);
+
+export const lastBookableDay = (now: Instant): string => addDays(dayOf(now), DAYS_BOOKABLE_AHEAD);
 
 export const priceFor = (pricePerHourMwk: number, minutes: number): number =>
   Math.round((pricePerHourMwk * minutes) / 60);

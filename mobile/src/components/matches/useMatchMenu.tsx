@@ -1,11 +1,14 @@
 import type { Match } from '@bwalo/core/api/matches';
 import { formatKwacha } from '@bwalo/core/rules/kwacha';
+import { isCancellable } from '@bwalo/core/rules/slots';
 import { firstName } from '@bwalo/core/rules/text';
 import { useNavigation } from '@react-navigation/native';
+import { describeDeadline } from '@/components/booking/bookingWords';
 import { repeatDraftOf } from '@/components/matchForm/matchDraft';
 import { useCancelMatch, useLeaveMatch } from '@/hooks/api/matches';
 import { useMe } from '@/hooks/api/me';
 import { useBlock } from '@/hooks/api/players';
+import { useOpenLink } from '@/navigation/useOpenLink';
 import { serverNow } from '@/services/serverClock';
 import { useConfirm } from '@/shared/Confirm';
 import type { MenuItem } from '@/shared/MenuSheet';
@@ -41,14 +44,17 @@ export function useMatchMenu(match: Match | undefined): MenuItem[] {
   const cancelMatch = useCancelMatch();
   const leave = useLeave();
   const block = useBlock();
+  const openLink = useOpenLink();
   if (!match || match.tournamentId || !match.players.some(({ userId }) => userId === me.id))
     return [];
 
+  const isBooked = !!match.bookingId;
+  const hasDeadline = isBooked && !me.adminOfClubs.some(({ id }) => id === match.club.id);
   const cancel = async () => {
     const effects = match.costMwk > 0 ? effectsOfRemoving(match, invitedPlayers(match)) : [];
     const isSure = await confirm({
       title: 'Cancel this match?',
-      message: "Everyone in it will be told. This can't be undone.",
+      message: `${isBooked ? 'Its court booking goes too. ' : ''}Everyone in it will be told. This can't be undone.`,
       content: effects.length > 0 && <MoneyEffects effects={effects} />,
       action: 'Cancel match',
       cancel: 'Keep it',
@@ -57,27 +63,43 @@ export function useMatchMenu(match: Match | undefined): MenuItem[] {
     if (isSure) await cancelMatch.run({ id: match.id }, { done: 'Match cancelled' });
   };
 
+  const cancelItem: MenuItem =
+    hasDeadline && !isCancellable(match.start, serverNow())
+      ? {
+          icon: 'lock-clock',
+          label: 'Ask the club to cancel',
+          onPress: () => openLink({ type: 'club', id: match.club.id }),
+        }
+      : { icon: 'cancel', label: 'Cancel match', isDestructive: true, onPress: cancel };
+
+  const playAgain = () => {
+    const draft = repeatDraftOf(match, me.id, serverNow());
+    if (!isBooked || !match.club.bookable) return navigation.navigate('MatchForm', { draft });
+    navigation.navigate('BookCourt', {
+      clubId: match.club.id,
+      day: draft.day,
+      lineup: draft.lineup,
+    });
+  };
+
   const organiser = { id: match.organiserId, name: organiserNameOf(match) };
   const leaveLabel = match.status === 'scheduled' ? 'Leave match' : 'Not my match';
   const items: (MenuItem | false)[] = [
     match.actions.includes('edit') && {
       icon: 'pencil-outline',
       label: 'Edit match',
-      detail: 'Club, time, cost, players and teams',
+      detail: isBooked ? 'Cost, players and teams' : 'Club, time, cost, players and teams',
       onPress: () => navigation.navigate('MatchForm', { editing: match }),
     },
     {
       icon: 'repeat',
       label: 'Play again',
-      detail: 'The same club, players, time and cost',
-      onPress: () =>
-        navigation.navigate('MatchForm', { draft: repeatDraftOf(match, me.id, serverNow()) }),
+      detail: isBooked ? 'The same club and players' : 'The same club, players, time and cost',
+      onPress: playAgain,
     },
     match.actions.includes('cancel') && {
-      icon: 'cancel',
-      label: 'Cancel match',
-      isDestructive: true,
-      onPress: cancel,
+      ...cancelItem,
+      detail: hasDeadline ? describeDeadline(match.start, serverNow()) : undefined,
     },
     match.actions.includes('leave') && {
       icon: 'exit-run',

@@ -50,6 +50,12 @@ export function BalanceCard() {
           label="Add match"
           onPress={() => navigation.navigate('MatchForm')}
         />
+        <Button
+          grow
+          variant="outlinedOnDark"
+          label="Book court"
+          onPress={() => navigation.navigate('BookCourt')}
+        />
       </Inline>
     </FeatureCard>
   );

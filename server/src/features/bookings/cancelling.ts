@@ -1,7 +1,7 @@
 import type { bookingRoutes } from '@bwalo/core/api/bookings';
 import type { Input } from '@bwalo/core/api/route';
 import { isCancellable } from '@bwalo/core/rules/slots';
-import { formatDayTime, toMs } from '@bwalo/core/rules/time';
+import { formatDay, formatDayTime, timeOf, toMs } from '@bwalo/core/rules/time';
 import sql from 'sql-template-tag';
 import { selectRows, updateRow } from '../../db/query';
 import type { PlayerTx, Tx } from '../../runtime/context';
@@ -11,6 +11,8 @@ import { notify } from '../activity/notify';
 import { callOffMatch } from '../matches/edit';
 import type { Match } from '../matches/entities';
 import { lockMatch } from '../matches/lockMatch';
+import { User } from '../players/entities';
+import { queueText } from '../texts/outbox';
 import { cancelWhere, lockDiaries } from './courtTime';
 import { Booking } from './entities';
 import { type FoundBooking, requireBooking, toBookingView } from './views';
@@ -28,6 +30,10 @@ async function tellBooker(tx: Tx, booking: FoundBooking, matchId: string, reason
     link: { type: 'match', id: matchId },
     alert: true,
   });
+  // Without data they would only find out at the gate.
+  const phone = userId && start > tx.now && (await tx.db.findOneBy(User, { id: userId }))?.phone;
+  const body = `Bwalo: ${club.name} cancelled your booking for ${formatDay(start)} at ${timeOf(start)}.`;
+  if (phone) await queueText(tx, { phone, body });
 }
 
 export async function cancelBooking(

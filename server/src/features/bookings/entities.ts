@@ -29,7 +29,7 @@ export class Booking {
   @Column('timestamptz') end!: Date;
   /** The booker. Null for a block. */
   @Column('uuid', { nullable: true }) userId!: string | null;
-  /** A hold stays `held` past its expiry until its slot or its player needs it gone. */
+  /** A hold can still be `held` just past its expiry, so read `holdExpires` with it. */
   @Column('text') status!: BookingView['status'];
   @Column('timestamptz', { nullable: true }) holdExpires!: Date | null;
   @Column('int') priceMwk!: number;

@@ -11,6 +11,7 @@ import { blockSlot, getDiary } from './admin/diary';
 import { editClub, getSetup } from './admin/setup';
 import { cancelBooking, followMatch, freeCourtsOf } from './cancelling';
 import { Booking, Court } from './entities';
+import { clearExpiredHolds } from './expiry';
 import { confirmBooking, getOwnHold, holdSlot } from './holding';
 import { listCourts, listSlots } from './slots';
 import { getBooking } from './views';
@@ -39,5 +40,6 @@ export const bookings: Feature = {
     deletingAccount.on(freeCourtsOf),
     deletingAccount.on(leaveClubs),
   ],
+  dueJobs: { holds: clearExpiredHolds },
   commands: addClubCommands,
 };

@@ -5,6 +5,7 @@ import {
   fillsSlots,
   HOLD_MINUTES,
   inMs,
+  lastBookableDay,
   minutesIn,
   priceFor,
 } from '@bwalo/core/rules/slots';
@@ -16,7 +17,7 @@ import { conflict, forbidden, limitReached, Refusal } from '../../runtime/refusa
 import { createMatch } from '../matches/create';
 import { cancelWhere, claimCourt, lockDiaries, newBooking } from './courtTime';
 import { Booking } from './entities';
-import { isTooFarAhead, requireCourt, slotsForSale } from './slots';
+import { requireCourt, slotsForSale } from './slots';
 import { findBookings, requireBooking, statusNow, toBookingView } from './views';
 
 // Nothing is paid up front, so these are all that stops one player from taking a whole club.
@@ -55,7 +56,7 @@ async function requireOnSale(tx: PlayerTx, wanted: Wanted) {
   const day = dayOf(wanted.start);
   if (!court.club.bookable) throw slotUnavailable("This club isn't taking bookings.");
   if (new Date(wanted.start) <= tx.now) throw slotUnavailable('That time has passed.');
-  if (isTooFarAhead(tx, day)) {
+  if (day > lastBookableDay(tx.now)) {
     throw slotUnavailable(`Courts can be booked ${DAYS_BOOKABLE_AHEAD} days ahead.`);
   }
   if (!fillsSlots(inMs(wanted), slotsForSale(court, day))) {
@@ -92,7 +93,7 @@ export async function holdSlot(tx: PlayerTx, wanted: Wanted) {
 }
 
 export async function confirmBooking(tx: PlayerTx, input: Input<typeof bookingRoutes.confirm>) {
-  const { id, players = [], ...openSeats } = input;
+  const { id, players = [], ...options } = input;
   const { userId, club } = await requireBooking(tx, id);
   if (userId !== tx.me.id) throw forbidden('Only the player who holds a slot can confirm it.');
 
@@ -106,7 +107,7 @@ export async function confirmBooking(tx: PlayerTx, input: Input<typeof bookingRo
   const match = await createMatch(
     tx,
     {
-      ...openSeats,
+      ...options,
       players,
       clubId: club.id,
       start: booking.start.toISOString(),

@@ -2,15 +2,15 @@ import type { bookingRoutes, Court as CourtView, DaySlots } from '@bwalo/core/ap
 import type { Club } from '@bwalo/core/api/clubs';
 import type { Input } from '@bwalo/core/api/route';
 import {
-  DAYS_BOOKABLE_AHEAD,
   inIso,
+  lastBookableDay,
   overlap,
   slotsOn,
   type Span,
   type Timetable,
   USUAL_TIMETABLE,
 } from '@bwalo/core/rules/slots';
-import { atMalawiTime, DAY, dayOf, later } from '@bwalo/core/rules/time';
+import { atMalawiTime, DAY, later } from '@bwalo/core/rules/time';
 import sql from 'sql-template-tag';
 import { selectRow } from '../../db/query';
 import type { Ctx } from '../../runtime/context';
@@ -51,9 +51,6 @@ export async function requireCourt(ctx: Ctx, id: string) {
 export const slotsForSale = ({ club, timetable }: ClubHours, day: string) =>
   club.bookable ? slotsOn(timetable ?? USUAL_TIMETABLE, day) : [];
 
-export const isTooFarAhead = ({ now }: Ctx, day: string) =>
-  day > dayOf(later(now, DAYS_BOOKABLE_AHEAD * DAY));
-
 export async function listSlots(
   ctx: Ctx,
   { id, date }: Input<typeof bookingRoutes.slots>,
@@ -74,7 +71,7 @@ export async function listSlots(
   if (!found) throw notFound('club');
 
   const { club, timetable, courts, taken } = found;
-  const isOnSale = !isTooFarAhead(ctx, date);
+  const isOnSale = date <= lastBookableDay(ctx.now);
   const slots = slotsForSale(found, date).map((span) => ({ span, ...inIso(span) }));
   const items = courts.flatMap(({ id: courtId }) => {
     const takenHere = taken.filter((other) => other.courtId === courtId);
