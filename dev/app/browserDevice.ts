@@ -12,6 +12,16 @@ const MADE_UP_CONTACTS = [
   { name: 'Office landline', number: '01 234 567' },
 ];
 
+const readBlob = async (uri: string) => (await fetch(uri)).blob();
+
+/** A blob's URL dies with the page. The fragment tells two picks of one picture apart. */
+async function toDataUrl(uri: string): Promise<string> {
+  const reader = new FileReader();
+  reader.readAsDataURL(await readBlob(uri));
+  await new Promise((resolve) => (reader.onload = resolve));
+  return `${reader.result as string}#${crypto.randomUUID()}`;
+}
+
 export const browserDevice: Device = {
   tokenStorage: {
     read: () => Promise.resolve(localStorage.getItem(TOKENS)),
@@ -20,6 +30,7 @@ export const browserDevice: Device = {
   },
   MapView: BrowserMapView,
   DateTimePicker: BrowserDateTimePicker,
+  photoFiles: { keep: toDataUrl, toFormPart: readBlob },
   share: (text) =>
     navigator.clipboard.writeText(text).then(
       () => toast.done('Copied. On a phone, this opens the share sheet.'),

@@ -31,6 +31,12 @@ export interface Device {
   /** Null in a build that has no map key. */
   MapView: ComponentType<MapViewProps> | null;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  photoFiles: {
+    /** Gives a newly made photo a URI that still works after a restart. */
+    keep: (uri: string) => Promise<string>;
+    /** What `FormData` takes to send a kept photo, or null if the file has gone. */
+    toFormPart: (uri: string) => Promise<Blob | null>;
+  };
   share: (text: string) => Promise<void>;
   readContacts: () => Promise<PhoneContact[] | 'denied'>;
   openSettings: () => Promise<void>;

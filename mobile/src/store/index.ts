@@ -15,6 +15,7 @@ import { appSlice, connectionChanged, playerChanged } from './appSlice';
 import { citySlice } from './citySlice';
 import { queueSlice } from './queueSlice';
 import { savedSlice } from './savedSlice';
+import { uploadsSlice } from './uploadsSlice';
 
 // With a time-out, a slow read would start the app empty and then overwrite what was stored.
 const stored = (key: string, version: number) => ({
@@ -29,6 +30,7 @@ const createReducer = () =>
     app: appSlice.reducer,
     api: api.reducer,
     city: citySlice.reducer,
+    uploads: uploadsSlice.reducer,
     saved: persistReducer(stored('bwalo.saved', 1), savedSlice.reducer),
     queue: persistReducer(stored('bwalo.queue', 1), queueSlice.reducer),
   });
@@ -45,7 +47,7 @@ export function createStore(apiUrl: string, device: Device) {
       store.dispatch(playerChanged(playerId));
     },
   });
-  const extraArgument: Clients = { http, live: createLive(http) };
+  const extraArgument: Clients = { http, live: createLive(http), photoFiles: device.photoFiles };
   const store = configureStore({
     reducer: createReducer(),
     middleware: (defaults) =>
@@ -62,6 +64,7 @@ export function createStore(apiUrl: string, device: Device) {
 interface Clients {
   http: Http;
   live: Live;
+  photoFiles: Device['photoFiles'];
 }
 type State = ReturnType<ReturnType<typeof createReducer>>;
 export type Thunk<Result = void> = ThunkAction<Result, State, Clients, UnknownAction>;

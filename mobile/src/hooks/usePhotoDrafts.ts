@@ -1,0 +1,84 @@
+import { MAX_PHOTOS } from '@bwalo/core/api/media';
+import { isUploaded, PHOTO_FAULTS } from '@bwalo/core/rules/photos';
+import { plural } from '@bwalo/core/rules/text';
+import type { ImagePickerAsset } from 'expo-image-picker';
+import { useState } from 'react';
+import { compress, faultOf, type PhotoSource, pickPhotos } from '@/services/photos';
+import { usePlatform } from '@/services/platform';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { uploadPhoto } from '@/store/uploadPhoto';
+import type { Upload } from '@/store/uploadsSlice';
+
+const PICKER_FAULTS: Record<PhotoSource, string> = {
+  library: "That file can't be opened. Choose a JPEG or PNG photo.",
+  camera: "The camera can't be opened. Choose a photo instead.",
+};
+
+export interface PhotoDraft extends Upload {
+  uri: string;
+}
+
+/** The photos of a form. Each starts to upload as soon as it is picked. */
+export function usePhotoDrafts({ max = MAX_PHOTOS, initial = [] as string[] } = {}) {
+  const dispatch = useAppDispatch();
+  const { photoFiles } = usePlatform().device;
+  const uploads = useAppSelector((state) => state.uploads);
+  const [uris, setUris] = useState(initial);
+  const [preparingCount, setPreparingCount] = useState(0);
+  const [denied, setDenied] = useState<PhotoSource>();
+  const [fault, setFault] = useState<string>();
+
+  const photos = uris.map((uri): PhotoDraft =>
+    isUploaded(uri) ? { uri, url: uri } : { uri, ...uploads[uri] },
+  );
+  const room = max - uris.length - preparingCount;
+
+  async function take(asset: ImagePickerAsset) {
+    const refusal = faultOf(asset);
+    if (refusal) return setFault(refusal);
+    const uri = await photoFiles.keep(await compress(asset));
+    setUris((others) => [...others, uri]);
+    void dispatch(uploadPhoto(uri));
+  }
+
+  async function add(source: PhotoSource) {
+    setFault(undefined);
+    const picked = await pickPhotos(source, room).catch(() => setFault(PICKER_FAULTS[source]));
+    setDenied(picked === 'denied' ? source : undefined);
+    if (!picked || picked === 'denied') return;
+    // Older Android pickers ignore the limit.
+    if (picked.length > room) setFault(`There is room for ${plural(max, 'photo')}.`);
+    const assets = picked.slice(0, room);
+    setPreparingCount((count) => count + assets.length);
+    // One at a time, since a decoded photo takes much of a small phone's memory.
+    for (const asset of assets) {
+      await take(asset).catch(() => setFault(PHOTO_FAULTS.damaged));
+      setPreparingCount((count) => count - 1);
+    }
+  }
+
+  function keepOnly(kept: string[]) {
+    setUris(kept);
+    setFault(undefined);
+    setDenied(undefined);
+  }
+
+  const failed = photos.filter(({ url, progress }) => !url && progress === undefined);
+  return {
+    photos,
+    failed,
+    preparingCount,
+    room,
+    denied,
+    fault,
+    /** A photo that isn't uploaded yet is named by its file, which a queued write uploads first. */
+    urls: photos.map(({ uri, url }) => url ?? uri),
+    /** What a write that isn't queued must wait for. */
+    areUploaded: preparingCount === 0 && photos.every(({ url }) => url),
+    add,
+    remove: (uri: string) => keepOnly(uris.filter((other) => other !== uri)),
+    clear: () => keepOnly([]),
+    retry: () => failed.forEach(({ uri }) => void dispatch(uploadPhoto(uri))),
+  };
+}
+export type PhotoDrafts = ReturnType<typeof usePhotoDrafts>;

@@ -1,0 +1,48 @@
+import { mediaRoutes } from '@bwalo/core/api/media';
+import type { Output } from '@bwalo/core/api/route';
+import { MINUTE } from '@bwalo/core/rules/time';
+import type { Answer, ApiError } from '@/services/http';
+import type { Thunk } from '.';
+import { uploadChanged } from './uploadsSlice';
+
+type Uploaded = Output<typeof mediaRoutes.upload>;
+
+const FILE_GONE: ApiError = {
+  code: 'not_found',
+  message: 'A photo is no longer on this phone. Remove it and add it again.',
+};
+
+const underWay = new Map<string, Promise<Answer<Uploaded>>>();
+
+const send =
+  (uri: string): Thunk<Promise<Answer<Uploaded>>> =>
+  async (dispatch, _getState, { http, photoFiles }) => {
+    dispatch(uploadChanged({ uri, progress: 0 }));
+    const part = await photoFiles.toFormPart(uri);
+    if (!part) return { error: FILE_GONE };
+    const data = new FormData();
+    data.append('file', part);
+    return http.request<Uploaded>({
+      method: mediaRoutes.upload.method,
+      url: mediaRoutes.upload.path,
+      data,
+      timeout: 3 * MINUTE,
+      onUploadProgress: ({ progress = 0 }) => {
+        if (underWay.has(uri)) dispatch(uploadChanged({ uri, progress }));
+      },
+    });
+  };
+
+/** Uploads a file once, though a form starts it and the queue then waits for it. */
+export const uploadPhoto =
+  (uri: string): Thunk<Promise<Answer<Uploaded>>> =>
+  async (dispatch, getState) => {
+    const url = getState().uploads[uri]?.url;
+    if (url) return { data: { url } };
+    const sending = underWay.get(uri) ?? dispatch(send(uri));
+    underWay.set(uri, sending);
+    const answer = await sending;
+    underWay.delete(uri);
+    dispatch(uploadChanged({ uri, url: answer.data?.url, error: answer.error }));
+    return answer;
+  };
