@@ -30,7 +30,7 @@ export const browserDevice: Device = {
   },
   MapView: BrowserMapView,
   DateTimePicker: BrowserDateTimePicker,
-  photoFiles: { keep: toDataUrl, toFormPart: readBlob },
+  photoFiles: { keep: toDataUrl, toFormPart: readBlob, deleteAllBut: () => undefined },
   share: (text) =>
     navigator.clipboard.writeText(text).then(
       () => toast.done('Copied. On a phone, this opens the share sheet.'),

@@ -2,7 +2,8 @@ import { MAX_PHOTOS } from '@bwalo/core/api/media';
 import { isUploaded, PHOTO_FAULTS } from '@bwalo/core/rules/photos';
 import { plural } from '@bwalo/core/rules/text';
 import type { ImagePickerAsset } from 'expo-image-picker';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { compress, faultOf, type PhotoSource, pickPhotos } from '@/services/photos';
 import { usePlatform } from '@/services/platform';
 import { useAppDispatch, useAppSelector } from '@/store';
@@ -23,7 +24,8 @@ export function usePhotoDrafts({ max = MAX_PHOTOS, initial = [] as string[] } = 
   const dispatch = useAppDispatch();
   const { photoFiles } = usePlatform().device;
   const uploads = useAppSelector((state) => state.uploads);
-  const [uris, setUris] = useState(initial);
+  const [first] = useState(initial);
+  const [uris, setUris] = useState(first);
   const [preparingCount, setPreparingCount] = useState(0);
   const [denied, setDenied] = useState<PhotoSource>();
   const [fault, setFault] = useState<string>();
@@ -32,6 +34,15 @@ export function usePhotoDrafts({ max = MAX_PHOTOS, initial = [] as string[] } = 
     isUploaded(uri) ? { uri, url: uri } : { uri, ...uploads[uri] },
   );
   const room = max - uris.length - preparingCount;
+
+  const urls = useAppSelector(
+    (state) => uris.map((uri) => state.uploads[uri]?.url ?? uri),
+    shallowEqual,
+  );
+
+  useEffect(() => {
+    for (const uri of first) if (!isUploaded(uri)) void dispatch(uploadPhoto(uri));
+  }, [dispatch, first]);
 
   async function take(asset: ImagePickerAsset) {
     const refusal = faultOf(asset);
@@ -63,7 +74,7 @@ export function usePhotoDrafts({ max = MAX_PHOTOS, initial = [] as string[] } = 
     setDenied(undefined);
   }
 
-  const failed = photos.filter(({ url, progress }) => !url && progress === undefined);
+  const failed = photos.filter(({ error }) => error);
   return {
     photos,
     failed,
@@ -72,7 +83,8 @@ export function usePhotoDrafts({ max = MAX_PHOTOS, initial = [] as string[] } = 
     denied,
     fault,
     /** A photo that isn't uploaded yet is named by its file, which a queued write uploads first. */
-    urls: photos.map(({ uri, url }) => url ?? uri),
+    urls,
+    isChanged: uris !== first,
     /** What a write that isn't queued must wait for. */
     areUploaded: preparingCount === 0 && photos.every(({ url }) => url),
     add,

@@ -36,6 +36,7 @@ export interface Device {
     keep: (uri: string) => Promise<string>;
     /** What `FormData` takes to send a kept photo, or null if the file has gone. */
     toFormPart: (uri: string) => Promise<Blob | null>;
+    deleteAllBut: (uris: string[]) => void;
   };
   share: (text: string) => Promise<void>;
   readContacts: () => Promise<PhoneContact[] | 'denied'>;

@@ -13,8 +13,10 @@ import { createLive, type Live } from '@/services/socket';
 import { api } from './api';
 import { appSlice, connectionChanged, playerChanged } from './appSlice';
 import { citySlice } from './citySlice';
+import { postDraftSlice } from './postDraftSlice';
 import { queueSlice } from './queueSlice';
 import { savedSlice } from './savedSlice';
+import { tidyPhotoFiles } from './tidyPhotoFiles';
 import { uploadsSlice } from './uploadsSlice';
 
 // With a time-out, a slow read would start the app empty and then overwrite what was stored.
@@ -31,6 +33,7 @@ const createReducer = () =>
     api: api.reducer,
     city: citySlice.reducer,
     uploads: uploadsSlice.reducer,
+    postDraft: persistReducer(stored('bwalo.postDraft', 1), postDraftSlice.reducer),
     saved: persistReducer(stored('bwalo.saved', 1), savedSlice.reducer),
     queue: persistReducer(stored('bwalo.queue', 1), queueSlice.reducer),
   });
@@ -55,7 +58,7 @@ export function createStore(apiUrl: string, device: Device) {
         thunk: { extraArgument },
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(api.middleware),
+      }).concat(api.middleware, tidyPhotoFiles(device)),
   });
   const persistor = persistStore(store, null, () => void http.restoreTokens());
   return { store, persistor };
@@ -66,7 +69,7 @@ interface Clients {
   live: Live;
   photoFiles: Device['photoFiles'];
 }
-type State = ReturnType<ReturnType<typeof createReducer>>;
+export type State = ReturnType<ReturnType<typeof createReducer>>;
 export type Thunk<Result = void> = ThunkAction<Result, State, Clients, UnknownAction>;
 
 export const useAppSelector = useSelector.withTypes<State>();

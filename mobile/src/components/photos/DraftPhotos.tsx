@@ -16,13 +16,13 @@ const PERMISSION_PROMPTS = {
 };
 
 function Tile(props: { photo: PhotoDraft; number: number; onRemove: () => void }) {
-  const { uri, url, progress } = props.photo;
+  const { uri, url, error, progress = 0 } = props.photo;
   return (
     <View style={styles.tile}>
       <Photo url={uri} label={`Photo ${props.number}`} style={StyleSheet.absoluteFill} />
       {!url && (
         <View style={styles.veil}>
-          {progress === undefined ? (
+          {error ? (
             <Icon name="cloud-alert-outline" colour="onDark" />
           ) : (
             <UploadProgress label={`Uploading photo ${props.number}`} progress={progress} />
