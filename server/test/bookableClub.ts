@@ -3,6 +3,15 @@ import { openForBookings, timeOn } from '../../dev/server/demo/bookings';
 import { Club } from '../src/features/clubs/Club';
 import type { TestServer } from './testServer';
 
+export { book } from '../../dev/server/demo/bookings';
+
+/** "ok", or a refusal's status and message. */
+export const outcome = (call: Promise<unknown>) =>
+  call.then(
+    () => 'ok',
+    ({ status, message }) => `${status} ${message}`,
+  );
+
 /** A new club with no courts, and its admin. */
 export async function clubWithAdmin(server: TestServer, name = `Club ${server.newPhone()}`) {
   const admin = await server.newPlayer({ name: 'Grace Kachale' });

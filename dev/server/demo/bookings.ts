@@ -31,6 +31,11 @@ export const timeOn = (court: Court | undefined, start: Date, minutes: number) =
   ...inIso({ start, end: later(start, minutes * MINUTE) }),
 });
 
+export async function book(by: Account, time: ReturnType<typeof timeOn>, others: Account[] = []) {
+  const { id } = await by.call(bookingRoutes.hold, time);
+  return by.call(bookingRoutes.confirm, { id, players: lineup(others) });
+}
+
 export async function addBookings({ server, people, clubIds, at }: DemoWorld): Promise<void> {
   const { grace, dalitso, rohan, aisha, tiyamike, blessings, mphatso, limbani, pemphero } = people;
   const { courts: area43 } = await openForBookings(grace, clubIds.area43, {
@@ -48,14 +53,10 @@ export async function addBookings({ server, people, clubIds, at }: DemoWorld): P
     about: 'Two courts under the mountain, with coaching for juniors on Saturdays.',
   });
 
-  async function book(by: Account, time: ReturnType<typeof timeOn>, others: Account[]) {
-    const { id } = await by.call(bookingRoutes.hold, time);
-    await by.call(bookingRoutes.confirm, { id, players: lineup(others) });
-  }
   const block = (time: ReturnType<typeof timeOn>, note: string) =>
     grace.call(clubAdminRoutes.block, { ...time, note });
 
-  // Until noon tomorrow every court is left free, for the tournament that is running now.
+  // Until tomorrow afternoon every court is left free, for the tournament that is running now.
   await server.clock.visit(at(-2, '13:00'), async () => {
     await book(aisha, timeOn(area43[1], at(1, '16:30'), 180), [dalitso, grace, blessings]);
     await book(tiyamike, timeOn(area43[2], at(1, '15:00'), 90), [grace]);
