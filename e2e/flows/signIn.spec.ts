@@ -19,6 +19,7 @@ test('check 1: a new player signs in, sets up a profile and sees "No matches yet
 
   await expect(text(page, 'No matches yet')).toBeVisible();
   await expect(button(page, 'Add match').last()).toBeVisible();
+  await expect(button(page, 'Book court').last()).toBeVisible();
   await page.reload();
   await expect(text(page, 'Hello, Thoko')).toBeVisible();
 });

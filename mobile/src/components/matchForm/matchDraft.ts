@@ -45,6 +45,8 @@ export const matchFormSchema = z
     lineup: z.custom<Lineup>(),
     openTo: z.custom<LevelRange | null>(),
     cost: typed(parseKwacha).pipe(matchInput.shape.costMwk),
+    /** The four's chat, when the form was opened by Invite all. */
+    groupId: z.string().optional(),
   })
   .transform((draft) => ({
     clubId: draft.club.id,
@@ -53,6 +55,7 @@ export const matchFormSchema = z
     costMwk: draft.cost,
     players: toInvitees(draft.lineup),
     ...toOpening(draft.openTo),
+    groupId: draft.groupId,
   }));
 
 export type MatchDraft = z.input<typeof matchFormSchema>;

@@ -1,14 +1,17 @@
 import type { Match } from '@bwalo/core/api/matches';
 import { formatKwacha } from '@bwalo/core/rules/kwacha';
+import { isSeated } from '@bwalo/core/rules/openSeats';
 import { plural } from '@bwalo/core/rules/text';
+import { useJoin } from '@/components/find/useJoin';
 import { useRequestPayment } from '@/hooks/api/matches';
+import { useMe } from '@/hooks/api/me';
 import { usePaymentSheet } from '@/hooks/api/payments';
 import { Button, type ButtonProps } from '@/shared/Button';
 import { Inline } from '@/shared/Layout';
 import { toast } from '@/shared/toast';
 import { ShareMatchButton } from './ShareMatchButton';
 
-function useMainAction(match: Match): ButtonProps | undefined {
+function useMoneyAction(match: Match): ButtonProps | undefined {
   const { run, busy, disabledReason } = useRequestPayment();
   const pay = usePaymentSheet();
 
@@ -32,7 +35,10 @@ function useMainAction(match: Match): ButtonProps | undefined {
 }
 
 export function MatchFooter({ match }: { match: Match }) {
-  const mainAction = useMainAction(match);
+  const me = useMe();
+  const join = useJoin(match);
+  const isOnOffer = match.isOpen && !isSeated(match, me.id);
+  const mainAction = useMoneyAction(match) ?? (isOnOffer ? join : undefined);
   return (
     <Inline align="flex-start">
       <ShareMatchButton match={match} grow={!mainAction} />

@@ -1,13 +1,12 @@
 import type { MatchSummary } from '@bwalo/core/api/matches';
-import { SEATS_IN_A_MATCH } from '@bwalo/core/rules/split';
+import { spotsLeft } from '@bwalo/core/rules/openSeats';
 import { useWindowDimensions } from 'react-native';
 import { AvatarStack } from '@/shared/Avatar';
 import { DateTile } from '@/shared/DateTile';
 import { Inline, Stack } from '@/shared/Layout';
 import { Text } from '@/shared/Text';
 
-export const spotsLeft = (match: MatchSummary) =>
-  match.isOpen && match.status === 'scheduled' ? SEATS_IN_A_MATCH - match.players.length : 0;
+export { spotsLeft };
 
 /** The top line of any card about a match: its day, its club and who is in. */
 export function MatchHeadline({ match, detail }: { match: MatchSummary; detail: string }) {

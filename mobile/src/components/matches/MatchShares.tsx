@@ -1,6 +1,7 @@
 import type { Match, MatchSummary } from '@bwalo/core/api/matches';
 import { formatKwacha, totalMwk } from '@bwalo/core/rules/kwacha';
 import { isUnpaid } from '@bwalo/core/rules/shares';
+import { EmptySeats, SeatOffer } from '@/components/find/OpenSeats';
 import { ShareRow } from '@/components/money/ShareRow';
 import { useMe } from '@/hooks/api/me';
 import { Card, RowCard } from '@/shared/Card';
@@ -46,15 +47,20 @@ export function MatchShares({ match }: { match: Match }) {
   const shares = match.shares
     .filter(({ settledBy }) => settledBy !== 'void')
     .sort((a, b) => Number(a.debtor) - Number(b.debtor));
-  if (shares.length === 0) return null;
   return (
     <>
-      <MoneySummary match={match} />
-      <RowCard>
-        {shares.map((share) => (
-          <ShareRow key={share.id} share={share} />
-        ))}
-      </RowCard>
+      <SeatOffer match={match} />
+      <EmptySeats match={match} />
+      {shares.length > 0 && (
+        <>
+          <MoneySummary match={match} />
+          <RowCard>
+            {shares.map((share) => (
+              <ShareRow key={share.id} share={share} />
+            ))}
+          </RowCard>
+        </>
+      )}
     </>
   );
 }

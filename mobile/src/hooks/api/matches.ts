@@ -1,3 +1,4 @@
+import { findRoutes } from '@bwalo/core/api/find';
 import type { Topic } from '@bwalo/core/api/live';
 import { type Match, matchRoutes, type MatchSummary } from '@bwalo/core/api/matches';
 import type { Page } from '@bwalo/core/api/route';
@@ -14,11 +15,12 @@ export const useMatchHabits = defineRead(matchRoutes.habits, {
   offline: true,
 });
 
-/** What Play already knows of a match, to show while the rest loads or when it can't. */
+/** What Play and Find already know of a match, to show while the rest loads or when it can't. */
 export const useListedMatch = (id: string) =>
   useAppSelector(({ saved }) =>
-    saved.answers[matchRoutes.list.path]
-      ?.flatMap(({ data }) => (data as Page<MatchSummary>).items)
+    [matchRoutes.list, findRoutes.openMatches]
+      .flatMap(({ path }) => saved.answers[path] ?? [])
+      .flatMap(({ data }) => (data as Page<MatchSummary>).items)
       .find((match) => match.id === id),
   );
 

@@ -6,9 +6,11 @@ import { TabScreen } from '@/components/layout/TabScreen';
 import { MatchCard } from '@/components/matches/MatchCard';
 import { BalanceCard } from '@/components/play/BalanceCard';
 import { NeedsYou } from '@/components/play/NeedsYou';
+import { OpenAtYourLevel } from '@/components/play/OpenAtYourLevel';
 import { PlayAgain } from '@/components/play/PlayAgain';
 import { UnsentWrites } from '@/components/queue/UnsentWrites';
 import { useAttention } from '@/hooks/api/activity';
+import { useSuggestedMatches } from '@/hooks/api/find';
 import { useMatches } from '@/hooks/api/matches';
 import { useMe } from '@/hooks/api/me';
 import { useBalances } from '@/hooks/api/payments';
@@ -26,7 +28,7 @@ export function PlayScreen() {
   const upcoming = useMatches({ when: 'upcoming' });
   const count = upcoming.data?.length;
   const past = useMatches(when === 'past' || count === 0 ? { when: 'past' } : null);
-  const others = [useBalances({}), useAttention({})];
+  const others = [useBalances({}), useAttention({}), useSuggestedMatches()];
 
   const next = upcoming.data?.find(
     ({ status, start }) => status === 'scheduled' && Date.parse(start) > now,
@@ -74,8 +76,14 @@ export function PlayScreen() {
               label="Add match"
               onPress={() => navigation.navigate('MatchForm')}
             />
+            <Button
+              variant="outlined"
+              label="Book court"
+              onPress={() => navigation.navigate('BookCourt')}
+            />
           </EmptyState>
         }
+        footer={when === 'upcoming' && <OpenAtYourLevel />}
       />
     </TabScreen>
   );

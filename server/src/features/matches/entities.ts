@@ -5,7 +5,10 @@ import { Club } from '../clubs/Club';
 
 @Entity('matches')
 @Index(['organiserId', 'createdAt'])
-@Index(['start', 'id'], { where: "is_open AND status = 'scheduled'" })
+// It holds all that the list of open matches filters on, so skipping one reads no row.
+@Index(['start', 'id', 'clubId', 'levelMin', 'levelMax', 'organiserId'], {
+  where: "is_open AND status = 'scheduled'",
+})
 export class Match {
   @PrimaryColumn('uuid') id!: string;
   @Column('uuid') organiserId!: string;

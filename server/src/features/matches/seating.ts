@@ -1,23 +1,20 @@
 import { teamWithRoom } from '@bwalo/core/rules/seats';
 import { updateRow } from '../../db/query';
 import type { PlayerTx } from '../../runtime/context';
-import { forbidden } from '../../runtime/refusal';
 import { reviseBill } from '../payments/bills/bills';
-import { areBlocked } from '../players/directory';
 import { announce, refreshMatch } from './announce';
 import { billOf } from './bill';
 import { Match, Seat } from './entities';
 import { asPlayer, seatIn } from './invitees';
+import { checkWelcome, JOINED } from './joining';
 import type { LockedMatch } from './lockMatch';
 import { getMatch, lockMatchTo } from './views';
 
 export async function joinMatch(tx: PlayerTx, { id }: { id: string }) {
   const locked = await lockMatchTo(tx, 'join', id);
   const { match, seats } = locked;
-  const team = teamWithRoom(seats);
-  if (!team || (await areBlocked(tx, tx.me.id, match.organiserId))) {
-    throw forbidden("You can't join this match.");
-  }
+  await checkWelcome(tx, match);
+  const team = teamWithRoom(seats) ?? 'B';
   const everSeated = await tx.db.findBy(Seat, { matchId: id });
   const number = everSeated.find(({ userId }) => userId === tx.me.id)?.seat ?? everSeated.length;
   const seat = seatIn(match, number, asPlayer(tx.me.id, team), true);
@@ -25,7 +22,7 @@ export async function joinMatch(tx: PlayerTx, { id }: { id: string }) {
 
   const joined = { ...locked, seats: [...seats, seat] };
   await reviseBill(tx, billOf(joined));
-  await announce(tx, joined, { kind: 'added', title: 'joined your match' });
+  await announce(tx, joined, JOINED);
   refreshMatch(tx, joined);
   return getMatch(tx, { id });
 }

@@ -15,6 +15,11 @@ export const blockBetween = (one: Sql | string, other: Sql | string) => sql`EXIS
   SELECT FROM blocks WHERE (blocker_id = ${one} AND blocked_id = ${other})
                         OR (blocker_id = ${other} AND blocked_id = ${one}))`;
 
+/** Everyone on the other side of a block from a player, as an array that a list reads only once. */
+export const blockedWith = (userId: string) => sql`ARRAY(
+  SELECT blocked_id FROM blocks WHERE blocker_id = ${userId}
+  UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${userId})`;
+
 export const areBlocked = async (ctx: Ctx, one: string | null, other: string | null) =>
   !!one && !!other && !!(await selectRow(ctx, sql`SELECT 1 WHERE ${blockBetween(one, other)}`));
 

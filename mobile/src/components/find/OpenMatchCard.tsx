@@ -1,0 +1,69 @@
+import type { MatchSummary } from '@bwalo/core/api/matches';
+import { formatKwacha } from '@bwalo/core/rules/kwacha';
+import {
+  formatLevelRange,
+  isSeated,
+  obstacleToJoining,
+  spotsLeft,
+} from '@bwalo/core/rules/openSeats';
+import { firstName, plural } from '@bwalo/core/rules/text';
+import { formatInMalawi, formatTimeSpan } from '@bwalo/core/rules/time';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { MatchHeadline } from '@/components/matches/MatchHeadline';
+import { whenOf } from '@/components/matches/matchMoney';
+import { space } from '@/constants/theme';
+import { useMe } from '@/hooks/api/me';
+import { useOpenLink } from '@/navigation/useOpenLink';
+import { Button } from '@/shared/Button';
+import { Card } from '@/shared/Card';
+import { Inline, Stack } from '@/shared/Layout';
+import { Pill } from '@/shared/Pill';
+import { Text } from '@/shared/Text';
+import { Touchable } from '@/shared/Touchable';
+import { useJoin } from './useJoin';
+
+export const priceEach = ({ eachMwk }: MatchSummary) =>
+  eachMwk > 0 ? `${formatKwacha(eachMwk)} each` : 'Free to play';
+
+export function SpotsPill({ match }: { match: MatchSummary }) {
+  const spots = spotsLeft(match);
+  return <Pill tone={spots === 1 ? 'waiting' : 'brand'} label={`${plural(spots, 'spot')} left`} />;
+}
+
+export const OpenMatchCard = memo(function OpenMatchCard({ match }: { match: MatchSummary }) {
+  const me = useMe();
+  const open = useOpenLink();
+  const openMatch = () => open({ type: 'match', id: match.id });
+  const join = useJoin(match, openMatch);
+  const isIn = isSeated(match, me.id);
+  const obstacle = !isIn && obstacleToJoining(match, me)?.[1];
+  const names = match.players.map(({ userId, name }) =>
+    userId === me.id ? 'You' : firstName(name),
+  );
+  const when = `${formatInMalawi(match.start, 'd MMM')} · ${formatTimeSpan(match.start, match.durationMin)}`;
+  return (
+    <Card role="group" aria-label={`Open match at ${match.club.name}, ${whenOf(match)}`}>
+      <Touchable onPress={openMatch} style={styles.summary}>
+        <MatchHeadline match={match} detail={when} />
+        <Inline wrap>
+          <SpotsPill match={match} />
+          <Pill tone="neutral" label={`Level ${formatLevelRange(match)}`} />
+        </Inline>
+      </Touchable>
+      <Divider />
+      <Inline gap="md">
+        <Stack gap="none" grow>
+          <Text variant="strong">{priceEach(match)}</Text>
+          <Text variant="caption" lines={obstacle ? undefined : 1}>
+            {obstacle || names.join(', ')}
+          </Text>
+        </Stack>
+        {isIn ? <Pill tone="good" icon="check" label="You're in" /> : <Button small {...join} />}
+      </Inline>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ summary: { gap: space.md } });
