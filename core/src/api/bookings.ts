@@ -46,8 +46,6 @@ export const booking = courtTime.extend({
 });
 export type Booking = z.infer<typeof booking>;
 
-export const cancelReason = line(140);
-
 export const bookingRoutes = {
   courts: route('get', '/clubs/:id/courts', {
     summary: "All of a club's courts",
@@ -85,7 +83,7 @@ export const bookingRoutes = {
   }),
   cancel: route('post', '/bookings/:id/cancel', {
     summary: 'Release a hold, lift a block, or cancel a booking with its match',
-    input: z.object({ id, reason: cancelReason.optional() }),
+    input: z.object({ id, reason: line(140).optional() }),
     output: booking,
   }),
 };

@@ -2,10 +2,9 @@ import type { Court } from '@bwalo/core/api/bookings';
 import { formatKwacha } from '@bwalo/core/rules/kwacha';
 import { priceFor } from '@bwalo/core/rules/slots';
 import { SEATS_IN_A_MATCH, splitCost } from '@bwalo/core/rules/split';
-import { plural } from '@bwalo/core/rules/text';
 import { timeOf } from '@bwalo/core/rules/time';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colours, radius, space, TOUCH_TARGET } from '@/constants/theme';
+import { colours, radius, TOUCH_TARGET } from '@/constants/theme';
 import { Card } from '@/shared/Card';
 import { Inline, Stack } from '@/shared/Layout';
 import { Text } from '@/shared/Text';
@@ -81,12 +80,10 @@ export function CourtSlots({ court, minutes, offers, busyStart, isFrozen, onChoo
             <Text variant="heading">{formatPrice(priceMwk)}</Text>
           </Inline>
           <Inline wrap justify="space-between" style={styles.line}>
-            <Text variant="caption">
-              {freeCount > 0 ? `${plural(freeCount, 'time')} free` : 'Fully booked'}
-            </Text>
+            <Text variant="caption">{freeCount > 0 ? `${freeCount} free` : 'Fully booked'}</Text>
             {priceMwk > 0 && (
               <Text variant="caption">
-                {formatKwacha(splitCost(priceMwk, SEATS_IN_A_MATCH).eachMwk)} × 4
+                {formatKwacha(splitCost(priceMwk, SEATS_IN_A_MATCH).eachMwk)} each for four
               </Text>
             )}
           </Inline>

@@ -14,6 +14,7 @@ import { EntrySheet } from './EntrySheet';
 
 const ROW_HEIGHT = 52;
 const HEADER_HEIGHT = 36;
+const COLUMNS_IN_SIGHT = 3;
 
 /** A column for each court, down the day. */
 export function DiaryGrid(day: DiaryDay) {
@@ -21,6 +22,7 @@ export function DiaryGrid(day: DiaryDay) {
   const [blocking, setBlocking] = useState<{ court: Court; slot: Span<number> }>();
   const [opened, setOpened] = useState<{ court: Court; id: string }>();
   const openEntry = day.entries.find(({ id }) => id === opened?.id);
+  const isWide = day.courts.length > COLUMNS_IN_SIGHT;
   const edges = rowEdges(day);
   const placeOf = ({ start, end }: Span<number>) => ({
     top: HEADER_HEIGHT + edges.indexOf(start) * ROW_HEIGHT,
@@ -28,7 +30,7 @@ export function DiaryGrid(day: DiaryDay) {
   });
 
   const columnOf = (court: Court) => (
-    <View key={court.id} style={styles.column}>
+    <View key={court.id} style={[styles.column, isWide && styles.roomy]}>
       <View style={styles.header}>
         <Text variant="label" centred lines={2} maxFontSizeMultiplier={1}>
           {court.name}
@@ -56,7 +58,10 @@ export function DiaryGrid(day: DiaryDay) {
 
   return (
     <>
-      <Text variant="caption">Tap a free slot to block it, or a booking to see or cancel it.</Text>
+      <Text variant="caption">
+        Tap a free slot to block it, or a booking to see or cancel it.
+        {isWide && ` Swipe sideways for all ${day.courts.length} courts.`}
+      </Text>
       <Card style={styles.card}>
         <View aria-hidden style={styles.times}>
           {edges.map((edge, index) => (
@@ -100,5 +105,6 @@ const styles = StyleSheet.create({
   time: { height: ROW_HEIGHT },
   columns: { flexGrow: 1, gap: space.xs },
   column: { flexGrow: 1, width: 72 },
+  roomy: { width: 84 },
   header: { height: HEADER_HEIGHT, justifyContent: 'center' },
 });

@@ -97,10 +97,11 @@ export function useMatchMenu(match: Match | undefined): MenuItem[] {
       detail: isBooked ? 'The same club and players' : 'The same club, players, time and cost',
       onPress: playAgain,
     },
-    match.actions.includes('cancel') && {
-      ...cancelItem,
-      detail: hasDeadline ? describeDeadline(match.start, serverNow()) : undefined,
-    },
+    match.actions.includes('cancel') &&
+      (!hasDeadline || match.status === 'scheduled') && {
+        ...cancelItem,
+        detail: hasDeadline ? describeDeadline(match.start, serverNow()) : undefined,
+      },
     match.actions.includes('leave') && {
       icon: 'exit-run',
       label: leaveLabel,

@@ -9,6 +9,7 @@ import { useOwnHold, useSlots } from '@/hooks/api/bookings';
 import { useClubSearch } from '@/hooks/api/clubs';
 import { useMe } from '@/hooks/api/me';
 import type { ScreenProps } from '@/navigation/screens';
+import { useOpenLink } from '@/navigation/useOpenLink';
 import { serverNow } from '@/services/serverClock';
 import { Button } from '@/shared/Button';
 import { EmptyState } from '@/shared/EmptyState';
@@ -22,6 +23,7 @@ const likelyDay = (now: number) => addDays(dayOf(now), timeOf(now) < TOO_LATE_FO
 export function BookCourtScreen({ route, navigation }: ScreenProps<'BookCourt'>) {
   const { clubId: chosenId, day: firstDay, ...party } = route.params ?? {};
   const home = useMe().club;
+  const openLink = useOpenLink();
   const [day, setDay] = useState(() => firstDay ?? likelyDay(serverNow()));
   const clubs = useClubSearch({ only: 'bookable' });
   const clubId = chosenId ?? (home?.bookable ? home.id : clubs.data?.[0]?.id);
@@ -50,7 +52,14 @@ export function BookCourtScreen({ route, navigation }: ScreenProps<'BookCourt'>)
   return (
     <StackScreen
       title="Book court"
-      subtitle="Choose a time. You pay at the club."
+      subtitle="Book now, pay at the club"
+      actions={[
+        club && {
+          icon: 'information-outline',
+          label: 'About this club',
+          onPress: () => openLink({ type: 'club', id: club.id }),
+        },
+      ]}
       footer={hold && <HoldBar hold={hold} onContinue={() => goToConfirm(hold)} />}
     >
       <ScrollBody onRefresh={() => Promise.all([clubs.refresh(), slots.refresh()])}>

@@ -22,6 +22,16 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             leading={<Avatar name={me.name} size={52} />}
           />
         </RowCard>
+        {me.adminOfClubs.length > 0 && (
+          <MenuCard
+            items={me.adminOfClubs.map(({ id, name, city }) => ({
+              icon: 'view-dashboard-outline',
+              label: `${name}, ${city}`,
+              detail: 'Club dashboard',
+              onPress: () => navigation.navigate('ClubAdmin', { id }),
+            }))}
+          />
+        )}
         <MenuCard
           items={[
             {

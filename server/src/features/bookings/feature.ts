@@ -4,7 +4,7 @@ import { Bookings1799361833350 } from '../../db/migrations/1799361833350-Booking
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
 import { beforeMatchChanges } from '../matches/hooks';
-import { deletingAccount } from '../players/hooks';
+import { accountDeleted } from '../players/hooks';
 import { addClubCommands, leaveClubs } from './admin/admins';
 import { addCourt, editCourt, removeCourt } from './admin/courts';
 import { blockSlot, getDiary } from './admin/diary';
@@ -37,8 +37,9 @@ export const bookings: Feature = {
   ],
   listeners: [
     beforeMatchChanges.on(followMatch),
-    deletingAccount.on(freeCourtsOf),
-    deletingAccount.on(leaveClubs),
+    // Last of all, since a diary's lock must follow those of matches and tournaments.
+    accountDeleted.on(freeCourtsOf),
+    accountDeleted.on(leaveClubs),
   ],
   dueJobs: { holds: clearExpiredHolds },
   commands: addClubCommands,

@@ -99,6 +99,15 @@ test('new hours and prices leave bookings and holds alone', async () => {
   ).toMatch(/^400 Monday must close/);
 });
 
+test("a court's new name reaches the matches that are booked on it", async () => {
+  const { admin, courts, slot } = await bookableClub(server);
+  const booker = await server.newPlayer();
+  const { matchId } = await book(booker, slot());
+  await admin.call(editCourt, { ...courts[0], name: 'Centre Court' });
+  await admin.call(editCourt, { ...courts[1], name: 'Garden Court' });
+  expect((await booker.call(matchRoutes.get, { id: matchId })).courtName).toBe('Centre Court');
+});
+
 test('a block keeps players out, and its note from them, until it is lifted', async () => {
   const club = await bookableClub(server);
   const { id, admin, date, slot } = club;

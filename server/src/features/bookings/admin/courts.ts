@@ -8,6 +8,8 @@ import { insertRows, newId } from '../../../db/query';
 import type { PlayerTx } from '../../../runtime/context';
 import { badField, conflict, limitReached } from '../../../runtime/refusal';
 import { Club } from '../../clubs/Club';
+import { In } from 'typeorm';
+import { Match } from '../../matches/entities';
 import { takesCourt } from '../courtTime';
 import { Court } from '../entities';
 import { requireCourt } from '../slots';
@@ -44,13 +46,18 @@ export async function editCourt(
   tx: PlayerTx,
   { id, ...court }: Input<typeof clubAdminRoutes.editCourt>,
 ) {
-  const { club } = await requireCourt(tx, id);
+  const { club, name } = await requireCourt(tx, id);
   const { courts } = await lockSetup(tx, club.id);
   checkName(
     court.name,
     courts.filter((other) => other.id !== id),
   );
   await tx.db.update(Court, { id }, court);
+  if (court.name !== name) {
+    // Players look for the court by the name on their match.
+    const matchIds = (await bookingsAhead(tx, id)).flatMap(({ matchId }) => matchId ?? []);
+    await tx.db.update(Match, { id: In(matchIds) }, { courtName: court.name });
+  }
   return getSetup(tx, club);
 }
 
