@@ -3,14 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { App } from '@/App';
 import { colours, shadows } from '@/constants/theme';
 import { browserDevice } from './app/browserDevice';
+import { createBrowserPush } from './app/browserPush';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? window.location.origin;
+const push = createBrowserPush();
 
 function AtPhoneWidth() {
   return (
     <View style={styles.page}>
       <View role="main" style={styles.phone}>
-        <App apiUrl={apiUrl} device={browserDevice} />
+        <App apiUrl={apiUrl} device={browserDevice} push={push} />
       </View>
     </View>
   );

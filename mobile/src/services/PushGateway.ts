@@ -1,7 +1,16 @@
+export interface Reminder {
+  /** By this phone's own clock. */
+  at: Date;
+  title: string;
+  body: string;
+  /** The deep link that a tap opens, without its `bwalo://`. */
+  path: string;
+}
+
 export interface PushGateway {
-  /** Asks for permission if it hasn't been decided, and tells whether reminders can show. */
+  /** Tells whether reminders can show. It is called often, so it asks at most once a launch. */
   register: () => Promise<'granted' | 'denied'>;
-  /** Replaces whatever was scheduled for the match. */
-  schedule: (matchId: string, times: { at: Date; title: string; body: string }[]) => Promise<void>;
+  /** Replaces whatever was scheduled for the match, and rejects if it couldn't. */
+  schedule: (matchId: string, times: Reminder[]) => Promise<void>;
   cancel: (matchId: string) => Promise<void>;
 }

@@ -7,6 +7,9 @@ let offsetMs = 0;
 /** The time by the server's clock, which judges every deadline. A phone's own may be far out. */
 export const serverNow = (): number => Date.now() + offsetMs;
 
+/** What this phone's own clock, by which its alarms go, will read at a server time. */
+export const byPhoneClock = (instant: Date): Date => new Date(instant.getTime() - offsetMs);
+
 export function noteServerTime(serverMs: number): void {
   const gap = serverMs - Date.now();
   if (Math.abs(gap - offsetMs) > TOLERANCE) offsetMs = gap;
