@@ -15,7 +15,8 @@ export const sets = z
   .superRefine((played, context) => {
     if (winnerOf(played)) return;
     const each = setsWon(played, 'A');
-    const why = each === 0 ? 'Neither team has won a set' : `Each team has won ${plural(each, 'set')}`;
+    const why =
+      each === 0 ? 'Neither team has won a set' : `Each team has won ${plural(each, 'set')}`;
     context.addIssue({
       code: 'custom',
       message: `${why}, so the match is level. Add the set or tie-break that decided it.`,

@@ -1,7 +1,8 @@
 import type { Input } from '@bwalo/core/api/route';
 import type { scoreRoutes } from '@bwalo/core/api/scores';
 import { obstacleTo, type ScoreAction } from '@bwalo/core/rules/scoring';
-import { updateRow } from '../../db/query';
+import sql from 'sql-template-tag';
+import { selectRows, updateRow } from '../../db/query';
 import type { PlayerTx } from '../../runtime/context';
 import { conflict, Refusal } from '../../runtime/refusal';
 import { announce, refreshMatch } from '../matches/announce';
@@ -30,14 +31,26 @@ function requireCurrentScore({ match: { score } }: LockedMatch, scoreId: string)
 const vouch = (tx: PlayerTx, matchId: string) =>
   tx.db.update(Seat, { matchId, userId: tx.me.id, isActive: true }, { hasVouched: true });
 
+/** The notice replaces any earlier one about this score, so entering it again can't flood anyone. */
+async function tellPlayers(tx: PlayerTx, locked: LockedMatch, title: string): Promise<void> {
+  // A player who is deleting their account holds their notices while they wait for this match.
+  await selectRows(
+    tx,
+    sql`DELETE FROM activities WHERE id = ANY(ARRAY(
+          SELECT id FROM activities WHERE user_id = ANY(${locked.seats.map(({ userId }) => userId)}::uuid[])
+            AND kind = 'score' AND link_id = ${locked.match.id} FOR UPDATE SKIP LOCKED))`,
+  );
+  await announce(tx, locked, { kind: 'score', title });
+  refreshMatch(tx, locked);
+}
+
 export async function enterScore(tx: PlayerTx, { id, sets }: Input<typeof scoreRoutes.enter>) {
   const locked = await lockToScore(tx, 'enter', id);
   const title = locked.match.score ? 'entered the score again' : 'entered the score';
   const score = newScore(tx, sets);
   await updateRow(tx, Match, locked.match, { status: 'pending_confirmation', score });
   await vouch(tx, id);
-  await announce(tx, locked, { kind: 'score', title });
-  refreshMatch(tx, locked);
+  await tellPlayers(tx, locked, title);
   await scoreChanged.fire(tx, locked);
   return getMatch(tx, { id });
 }
@@ -58,8 +71,7 @@ export async function rejectScore(tx: PlayerTx, { id, scoreId }: Answer) {
   requireCurrentScore(locked, scoreId);
   if (locked.match.status !== 'disputed') {
     await updateRow(tx, Match, locked.match, { status: 'disputed' });
-    await announce(tx, locked, { kind: 'score', title: 'disputed the score' });
-    refreshMatch(tx, locked);
+    await tellPlayers(tx, locked, 'disputed the score');
     await scoreChanged.fire(tx, locked);
   }
   return getMatch(tx, { id });
