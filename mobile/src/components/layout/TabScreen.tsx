@@ -9,6 +9,7 @@ import { ShopButton } from '@/components/shop/ShopButton';
 import { colours, space, TOUCH_TARGET } from '@/constants/theme';
 import { useAttention } from '@/hooks/api/activity';
 import { useMe } from '@/hooks/api/me';
+import { useOwnProfile } from '@/hooks/api/profiles';
 import { Avatar } from '@/shared/Avatar';
 import { IconButton } from '@/shared/IconButton';
 import { Inline, Stack } from '@/shared/Layout';
@@ -29,6 +30,8 @@ export function TabScreen({ title, subtitle, children }: Props) {
   const unread = useAttention({}).data?.unread;
   const isNarrow = useWindowDimensions().width < 360;
   const insets = useSafeAreaInsets();
+  // Fetched ahead, so that the avatar opens a profile even offline.
+  useOwnProfile({ id: me.id });
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {useIsFocused() && <StatusBar style="dark" />}
@@ -50,7 +53,10 @@ export function TabScreen({ title, subtitle, children }: Props) {
           unread={unread}
           onPress={() => navigation.navigate('Activity')}
         />
-        <Touchable aria-label="Your profile" onPress={() => navigation.navigate('Settings')}>
+        <Touchable
+          aria-label="Your profile"
+          onPress={() => navigation.navigate('Profile', { id: me.id })}
+        >
           <Avatar name={me.name} size={TOUCH_TARGET} ringed />
         </Touchable>
       </Inline>

@@ -1,24 +1,27 @@
 import type { MatchPlayer, MatchSummary } from '@bwalo/core/api/matches';
 import { formatRating } from '@bwalo/core/rules/level';
 import { TEAMS } from '@bwalo/core/rules/seats';
-import { firstName } from '@bwalo/core/rules/text';
+import { DELETED_PLAYER_NAME } from '@bwalo/core/rules/text';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { shortNameOf } from '@/components/scores/teams';
 import { colours, radius, space, TOUCH_TARGET } from '@/constants/theme';
 import { useMe } from '@/hooks/api/me';
+import { useOpenLink } from '@/navigation/useOpenLink';
 import { Avatar } from '@/shared/Avatar';
 import { Stack } from '@/shared/Layout';
 import { Text } from '@/shared/Text';
+import { Touchable } from '@/shared/Touchable';
 
 function PlayerTag({ player }: { player: MatchPlayer | undefined }) {
   const me = useMe();
-  const name = player?.userId === me.id ? 'You' : player && firstName(player.name);
-  return (
-    <View style={styles.tag}>
+  const open = useOpenLink();
+  const content = (
+    <>
       <Avatar name={player?.name ?? null} size={36} ringed />
       <Stack gap="none" grow>
         <Text variant="strong" colour="onDark" lines={1}>
-          {name ?? 'Free seat'}
+          {player ? shortNameOf(player, me.id) : 'Free seat'}
         </Text>
         {player && (
           <Text variant="caption" colour="onDarkMuted" lines={1}>
@@ -26,7 +29,15 @@ function PlayerTag({ player }: { player: MatchPlayer | undefined }) {
           </Text>
         )}
       </Stack>
-    </View>
+    </>
+  );
+  const id = player?.name !== DELETED_PLAYER_NAME && player?.userId;
+  return id ? (
+    <Touchable onPress={() => open({ type: 'player', id })} style={styles.tag}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.tag}>{content}</View>
   );
 }
 

@@ -1,10 +1,13 @@
 import type { MatchSummary } from '@bwalo/core/api/matches';
 import { formatKwacha } from '@bwalo/core/rules/kwacha';
+import { spotsLeft } from '@bwalo/core/rules/openSeats';
 import { isUnpaid } from '@bwalo/core/rules/shares';
 import { plural } from '@bwalo/core/rules/text';
 import { formatInMalawi, formatTimeSpan } from '@bwalo/core/rules/time';
 import { memo } from 'react';
 import { ShareStatusPill } from '@/components/money/ShareStatusPill';
+import { ScoreLine } from '@/components/scores/ScoreLine';
+import { hasScore } from '@/components/scores/scoreStatus';
 import { useMe } from '@/hooks/api/me';
 import { useOpenLink } from '@/navigation/useOpenLink';
 import { Card } from '@/shared/Card';
@@ -13,7 +16,7 @@ import { Pill } from '@/shared/Pill';
 import { SegmentBar } from '@/shared/SegmentBar';
 import { Text } from '@/shared/Text';
 import { Touchable } from '@/shared/Touchable';
-import { MatchHeadline, spotsLeft } from './MatchHeadline';
+import { MatchHeadline } from './MatchHeadline';
 import { moneyOf } from './matchMoney';
 
 function MoneyLine({ match }: { match: MatchSummary }) {
@@ -50,19 +53,25 @@ function MoneyLine({ match }: { match: MatchSummary }) {
 export const MatchCard = memo(function MatchCard({ match }: { match: MatchSummary }) {
   const open = useOpenLink();
   const spots = spotsLeft(match);
+  const hasMoreToSay = !match.score || match.costMwk > 0 || !!match.tournamentId;
   const when = `${formatInMalawi(match.start, 'd MMM')} · ${formatTimeSpan(match.start, match.durationMin)}`;
   return (
     <Touchable onPress={() => open({ type: 'match', id: match.id })}>
       <Card>
         <MatchHeadline match={match} detail={when} />
-        <Inline wrap>
-          {match.status === 'cancelled' && <Pill tone="neutral" icon="cancel" label="Cancelled" />}
-          {spots > 0 && <Pill label={`${plural(spots, 'spot')} left`} />}
-          {match.costMwk === 0 && <Pill label={match.tournamentId ? 'Tournament' : 'Free'} />}
-          <Inline justify="flex-end" style={{ flexGrow: 1, minWidth: 150 }}>
-            <MoneyLine match={match} />
+        {hasScore(match) && <ScoreLine match={match} />}
+        {hasMoreToSay && (
+          <Inline wrap>
+            {match.status === 'cancelled' && (
+              <Pill tone="neutral" icon="cancel" label="Cancelled" />
+            )}
+            {spots > 0 && <Pill label={`${plural(spots, 'spot')} left`} />}
+            {match.costMwk === 0 && <Pill label={match.tournamentId ? 'Tournament' : 'Free'} />}
+            <Inline justify="flex-end" style={{ flexGrow: 1, minWidth: 150 }}>
+              <MoneyLine match={match} />
+            </Inline>
           </Inline>
-        </Inline>
+        )}
       </Card>
     </Touchable>
   );

@@ -73,7 +73,12 @@ export function ScoreboardField({ teamNames, firstTeam = 'A', value, onChange, e
                   aria-checked={isNext}
                   aria-label={`Set ${row + 1}, ${teamNames[team]}: ${games ?? 'empty'}`}
                   onPress={() => setCursor({ row, team })}
-                  style={[fieldStyles.box, styles.column, styles.box, isNext && fieldStyles.focused]}
+                  style={[
+                    fieldStyles.box,
+                    styles.column,
+                    styles.box,
+                    isNext && fieldStyles.focused,
+                  ]}
                 >
                   <Text variant="title" colour={games === null ? 'muted' : 'text'}>
                     {games ?? '–'}

@@ -1,18 +1,28 @@
 import { useState } from 'react';
+import { BookingNote } from '@/components/booking/BookingNote';
 import { Court } from '@/components/matches/Court';
 import { GuestInvitation } from '@/components/matches/GuestInvitation';
 import { MatchFooter } from '@/components/matches/MatchFooter';
 import { whenOf } from '@/components/matches/matchMoney';
 import { MatchShares, MoneySummary } from '@/components/matches/MatchShares';
 import { useMatchMenu } from '@/components/matches/useMatchMenu';
+import { MatchScore } from '@/components/scores/MatchScore';
 import { useListedMatch, useMatch } from '@/hooks/api/matches';
 import { useWatch } from '@/hooks/useWatch';
 import type { ScreenProps } from '@/navigation/screens';
+import { useOpenLink } from '@/navigation/useOpenLink';
 import { NotLoaded } from '@/shared/Loaded';
-import { MenuSheet } from '@/shared/MenuSheet';
+import { MenuCard, MenuSheet } from '@/shared/MenuSheet';
 import { Note } from '@/shared/Note';
 import { ScrollBody } from '@/shared/ScrollBody';
 import { StackScreen } from '@/shared/StackScreen';
+
+function TournamentLink({ id }: { id: string }) {
+  const open = useOpenLink();
+  const onPress = () => open({ type: 'tournament', id });
+  const detail = 'See the draw and the other results';
+  return <MenuCard items={[{ icon: 'trophy-outline', label: 'Tournament', detail, onPress }]} />;
+}
 
 export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>) {
   const { id } = route.params;
@@ -23,6 +33,8 @@ export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>) {
   const menu = useMatchMenu(match);
   const [isMenuOpen, setMenuOpen] = useState(false);
   useWatch(id);
+  // Until the match starts there is no score to enter, so the money comes first.
+  const isAhead = summary?.status === 'scheduled';
 
   return (
     <StackScreen
@@ -48,6 +60,8 @@ export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>) {
         )}
         {match?.actions.includes('accept') && <GuestInvitation match={match} />}
         {summary && <Court match={summary} />}
+        {summary && <BookingNote match={summary} />}
+        {summary && !isAhead && <MatchScore match={summary} />}
         {match ? (
           <MatchShares match={match} />
         ) : (
@@ -56,6 +70,8 @@ export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>) {
             <NotLoaded remote={remote} />
           </>
         )}
+        {isAhead && <MatchScore match={summary} />}
+        {!!summary?.tournamentId && <TournamentLink id={summary.tournamentId} />}
       </ScrollBody>
       {isMenuOpen && (
         <MenuSheet title="This match" items={menu} onClose={() => setMenuOpen(false)} />
