@@ -1,3 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+import { IconButton } from '@/shared/IconButton';
+
 export function ShopButton() {
-  return null;
+  const navigation = useNavigation();
+  return (
+    <IconButton icon="shopping-outline" label="Shop" onPress={() => navigation.navigate('Shop')} />
+  );
 }
