@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { byId, id, instant, line, paragraphs } from './fields';
 import { matchSummary } from './matches';
+import { photoUrl } from './media';
 import { player } from './players';
 import { nothing, pageOf, pageQuery, route } from './route';
 
 export const MAX_GROUP_SIZE = 100;
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 
 const message = z.object({
   id,
@@ -102,7 +103,7 @@ export const chatRoutes = {
       id: id.optional(),
       groupId: id,
       text: paragraphs(MAX_MESSAGE_LENGTH).nullish(),
-      photoUrl: z.string().max(500).nullish(),
+      photoUrl: photoUrl.nullish(),
       matchId: id.nullish(),
     }),
     output: message,

@@ -1,5 +1,6 @@
 import type { GroupSummary, Head, Message } from '../api/chat';
 import type { Page } from '../api/route';
+import { tidyLine } from './text';
 
 // Every time here is the server's, in UTC and of one length, so times compare as text.
 
@@ -20,6 +21,12 @@ export const EMPTY_THREAD: Thread = { messages: [], head: null, olderCursor: nul
 
 export const changeTimeOf = ({ sentAt, deletedAt }: Message): string => deletedAt ?? sentAt;
 export const laterOf = (one: string, other: string): string => (one > other ? one : other);
+
+/** A message in a line, for a list. */
+export function describeMessage(message: Partial<Message>): string {
+  if (message.deletedAt) return 'Message deleted';
+  return tidyLine(message.text ?? '') || (message.matchId ? 'Match' : 'Photo');
+}
 
 /** Each message once, in order. A deletion wins, however late the message itself turns up. */
 function merge(...lists: Message[][]): Message[] {

@@ -1,16 +1,12 @@
 import { type ServerEvents, TOPICS } from '@bwalo/core/api/live';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useRef, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useRef } from 'react';
 import { toast } from '@/shared/toast';
 import { useAppDispatch, useClients, useIsOnline } from '@/store';
 import { markStale } from '@/store/markStale';
+import { hearMessage } from '@/store/messages';
 import { sendQueue } from '@/store/sendQueue';
-
-function onAppStateChange(listener: () => void) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
+import { useIsInFront } from './useIsInFront';
 
 const onAlert: ServerEvents['alert'] = ({ kind, title }) => {
   if (kind !== 'paid') return toast.info(title);
@@ -22,10 +18,7 @@ const onAlert: ServerEvents['alert'] = ({ kind, title }) => {
 export function useLiveUpdates(): void {
   const dispatch = useAppDispatch();
   const { live } = useClients();
-  const isInFront = useSyncExternalStore(
-    onAppStateChange,
-    () => AppState.currentState !== 'background',
-  );
+  const isInFront = useIsInFront();
   const isActive = useIsOnline() && isInFront;
   const mayHaveMissedNews = useRef(false);
 
@@ -37,12 +30,21 @@ export function useLiveUpdates(): void {
       mayHaveMissedNews.current = false;
     };
     const onChanged: ServerEvents['changed'] = (topics) => dispatch(markStale(topics));
+    const onMessage: ServerEvents['message:new'] = (...event) => dispatch(hearMessage(...event));
+    const onConnect = () => {
+      catchUp();
+      // A message may have been sent after the chats were fetched and before the socket was up.
+      dispatch(markStale(['Groups']));
+    };
 
     const { socket } = live;
     socket
       .on('changed', onChanged)
       .on('alert', onAlert)
-      .on('connect', catchUp)
+      .on('message:new', onMessage)
+      .on('message:deleted', onMessage)
+      .on('connect', onConnect)
+      .on('connect_error', miss)
       .on('disconnect', miss);
     const close = live.open();
     catchUp();
@@ -52,7 +54,10 @@ export function useLiveUpdates(): void {
       socket
         .off('changed', onChanged)
         .off('alert', onAlert)
-        .off('connect', catchUp)
+        .off('message:new', onMessage)
+        .off('message:deleted', onMessage)
+        .off('connect', onConnect)
+        .off('connect_error', miss)
         .off('disconnect', miss);
     };
   }, [isActive, live, dispatch]);

@@ -1,9 +1,17 @@
+import { chatRoutes } from '@bwalo/core/api/chat';
 import type { ClientEvents, ServerEvents } from '@bwalo/core/api/live';
 import { SECOND } from '@bwalo/core/rules/time';
 import { io, type Socket } from 'socket.io-client';
-import type { Http } from './http';
+import type { Answer, Call, Http } from './http';
 
 const RETRY_AFTER_REFUSAL = 10 * SECOND;
+const ACK_PATIENCE = 6 * SECOND;
+
+/** Writes that the socket carries too. Each is harmless if it arrives both ways. */
+const WRITE_EVENTS = new Map<string, 'message:send' | 'group:read'>([
+  [chatRoutes.send.path, 'message:send'],
+  [chatRoutes.markRead.path, 'group:read'],
+]);
 
 export function createLive(http: Http) {
   const socket: Socket<ServerEvents, ClientEvents> = io(http.baseURL, {
@@ -28,8 +36,20 @@ export function createLive(http: Http) {
     if (reason === 'io server disconnect') connectIn(SECOND);
   });
 
+  /** Sends a write by the socket where it can, and by REST otherwise or if that gets no answer. */
+  async function send(write: Call): Promise<Answer> {
+    const event = WRITE_EVENTS.get(write.path);
+    if (!event) return http.send(write);
+    // With a key the server would store the answer, and so the text of a message deleted later.
+    const byRest = () => http.send({ ...write, idempotencyKey: undefined });
+    if (!socket.connected) return byRest();
+    const input = write.input as { groupId: string };
+    return socket.timeout(ACK_PATIENCE).emitWithAck(event, input).catch(byRest);
+  }
+
   return {
     socket,
+    send,
     /** Stays connected until the returned function is called. */
     open: () => {
       isWanted = true;

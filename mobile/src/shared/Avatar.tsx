@@ -4,7 +4,7 @@ import { avatarColours, colours, radius } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-function coloursFor(name: string) {
+export function coloursFor(name: string) {
   const hash = [...name].reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 9973, 0);
   return avatarColours[hash % avatarColours.length] ?? avatarColours[0];
 }

@@ -12,9 +12,11 @@ import { createHttp, type Http } from '@/services/http';
 import { createLive, type Live } from '@/services/socket';
 import { api } from './api';
 import { appSlice, connectionChanged, playerChanged } from './appSlice';
+import { chatSlice } from './chatSlice';
 import { citySlice } from './citySlice';
 import { postDraftSlice } from './postDraftSlice';
 import { queueSlice } from './queueSlice';
+import { recentThreads } from './recentThreads';
 import { savedSlice } from './savedSlice';
 import { tidyPhotoFiles } from './tidyPhotoFiles';
 import { uploadsSlice } from './uploadsSlice';
@@ -36,6 +38,10 @@ const createReducer = () =>
     postDraft: persistReducer(stored('bwalo.postDraft', 1), postDraftSlice.reducer),
     saved: persistReducer(stored('bwalo.saved', 1), savedSlice.reducer),
     queue: persistReducer(stored('bwalo.queue', 1), queueSlice.reducer),
+    chats: persistReducer(
+      { ...stored('bwalo.chats', 1), transforms: [recentThreads] },
+      chatSlice.reducer,
+    ),
   });
 
 export function createStore(apiUrl: string, device: Device) {

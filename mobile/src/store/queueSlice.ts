@@ -1,5 +1,5 @@
 import type { Topic } from '@bwalo/core/api/live';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Call } from '@/services/http';
 import { accountForgotten, playerChanged } from './appSlice';
 
@@ -16,6 +16,11 @@ export interface QueuedWrite<Input extends object = object> extends Call {
   wasSent?: boolean;
   refusal?: string;
 }
+
+/** The server has taken a write, which is about to leave the queue. */
+export const writeAnswered = createAction<{ write: QueuedWrite; data: unknown }>(
+  'queue/writeAnswered',
+);
 
 interface QueueState {
   ownerId: string | null;

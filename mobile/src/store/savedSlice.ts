@@ -20,7 +20,7 @@ function save(state: SavedState, read: Read, data: unknown) {
   state.answers[read.path] = [{ input, data }, ...others].slice(0, ANSWERS_KEPT_A_ROUTE);
 }
 
-export const savedAnswer = ({ answers }: SavedState, read: Read): unknown =>
+export const savedAnswer = ({ answers }: SavedState, read: Pick<Read, 'path' | 'input'>): unknown =>
   answers[read.path]?.find(({ input }) => input === JSON.stringify(read.input))?.data;
 
 export const savedSlice = createSlice({

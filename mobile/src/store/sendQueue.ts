@@ -3,7 +3,13 @@ import { type Answer, isPassing } from '@/services/http';
 import type { Thunk } from '.';
 import { markStale } from './markStale';
 import { photosToUpload, withUploaded } from './queuedPhotos';
-import { type QueuedWrite, writeQueued, writeRemoved, writeUpdated } from './queueSlice';
+import {
+  type QueuedWrite,
+  writeAnswered,
+  writeQueued,
+  writeRemoved,
+  writeUpdated,
+} from './queueSlice';
 import { uploadPhoto } from './uploadPhoto';
 
 const FORM_PATIENCE = 6 * SECOND;
@@ -15,12 +21,12 @@ let isSending = false;
 /** Uploads the next of a write's photos and gives null, or else gives the write's answer. */
 const sendNextPart =
   (write: QueuedWrite): Thunk<Promise<Answer | null>> =>
-  async (dispatch, _getState, { http }) => {
+  async (dispatch, _getState, { live }) => {
     const { idempotencyKey, input } = write;
     const [uri] = photosToUpload(input);
     if (!uri) {
       dispatch(writeUpdated({ idempotencyKey, wasSent: true }));
-      return http.send(write);
+      return live.send(write);
     }
     const upload = await dispatch(uploadPhoto(uri));
     if (upload.error) return upload;
@@ -45,6 +51,7 @@ export const sendQueue = (): Thunk<Promise<void>> => async (dispatch, getState) 
     if (answer.error) {
       dispatch(writeUpdated({ idempotencyKey, wasSent: false, refusal: answer.error.message }));
     } else {
+      dispatch(writeAnswered({ write, data: answer.data }));
       dispatch(writeRemoved(idempotencyKey));
       dispatch(markStale(write.changes));
     }

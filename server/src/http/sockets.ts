@@ -1,4 +1,5 @@
 import { id } from '@bwalo/core/api/fields';
+import { TOPICS } from '@bwalo/core/api/live';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -11,25 +12,43 @@ import type { Gate } from './serveEndpoint';
 
 const MAX_ROOMS_OF_A_SOCKET = 200;
 
+/** The adapter neither hears its listening client's errors nor gives that client back. */
+function tendListeningClient(pool: pg.Pool, onListeningAgain: () => void): void {
+  let wasLost = false;
+  pool.on('connect', (client) => {
+    const isListening = () => client.listenerCount('notification') > 0;
+    client.on('error', (error) => {
+      if (!isListening()) return;
+      wasLost = true;
+      client.removeAllListeners('notification');
+      client.release(error);
+    });
+    // Its one query is the LISTEN.
+    client.on('drain', () => {
+      if (!wasLost || !isListening()) return;
+      wasLost = false;
+      onListeningAgain();
+    });
+  });
+}
+
 /** Socket.IO, with events passed between server processes through PostgreSQL. */
 export function createLiveServer(databaseUrl: string, log: Logger) {
   const errorHandler = (err: Error) => log.warn({ err }, 'Live updates lost the database');
-  const pool = new pg.Pool({ connectionString: databaseUrl, max: 3 });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: 3,
+    application_name: 'bwalo live',
+  });
   pool.on('error', errorHandler);
-  // The adapter neither hears its listening client's errors nor gives that client back.
-  pool.on('connect', (client) =>
-    client.on('error', (error) => {
-      if (client.listenerCount('notification') === 0) return;
-      client.removeAllListeners('notification');
-      client.release(error);
-    }),
-  );
   const io: LiveServer = new Server({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: 100_000,
     adapter: createAdapter(pool, { errorHandler }),
   });
+  // Other processes' events were lost in the meantime, so this one's apps catch up by REST.
+  tendListeningClient(pool, () => io.local.emit('changed', [...TOPICS]));
   return { io, pool };
 }
 
@@ -47,11 +66,16 @@ export function acceptSockets(services: Services, gate: Gate, features: Feature[
 
   services.io.on('connection', (socket) => {
     void socket.join(playerRoom(socket.data.me.id));
+    // Some counts wait for the database, and later packets mustn't overtake those.
+    let turn = Promise.resolve();
     socket.use((_packet, next) => {
-      gate.countPlayer(socket.data.me.id).then(
-        () => next(),
-        () => socket.disconnect(),
+      const isAllowed = gate.countPlayer(socket.data.me.id).then(
+        () => true,
+        () => void socket.disconnect(),
       );
+      turn = turn.then(async () => {
+        if (await isAllowed) next();
+      });
     });
     socket.on('watch', (watched) => {
       const { data } = id.safeParse(watched);

@@ -29,7 +29,7 @@ export class Chat1799361848613 implements MigrationInterface {
         "group_id" uuid NOT NULL,
         "sender_id" uuid NOT NULL,
         "text" text,
-        "photo_url" text,
+        "photo_name" text,
         "match_id" uuid,
         "sent_at" TIMESTAMP WITH TIME ZONE NOT NULL,
         "deleted_at" TIMESTAMP WITH TIME ZONE,

@@ -37,7 +37,7 @@ export class Message {
   @Column('uuid') @ForeignKey(() => Group, { onDelete: 'CASCADE' }) groupId!: string;
   @Column('uuid') senderId!: string;
   @Column('text', { nullable: true }) text!: string | null;
-  @Column('text', { nullable: true }) photoUrl!: string | null;
+  @Column('text', { nullable: true }) photoName!: string | null;
   @Column('uuid', { nullable: true }) matchId!: string | null;
   @Column('timestamptz') sentAt!: Date;
   /** The emptied row stays, so that a phone that was offline hears of the deletion. */

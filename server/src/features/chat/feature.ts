@@ -2,6 +2,9 @@ import { chatRoutes } from '@bwalo/core/api/chat';
 import { Chat1799361848613 } from '../../db/migrations/1799361848613-Chat';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
+import { deletingAccount } from '../players/hooks';
+import { forgetPlayer } from './forgetPlayer';
+import { serveChatEvents } from './socketEvents';
 import { Group, GroupMember, Message } from './entities';
 import { createGroup, leaveGroup, renameGroup } from './groups';
 import { addMembers, removeMember } from './members';
@@ -25,4 +28,6 @@ export const chat: Feature = {
     endpoint(chatRoutes.markRead, markRead),
     endpoint(chatRoutes.matchCard, getMatchCard),
   ],
+  listeners: [deletingAccount.on(forgetPlayer)],
+  onSocket: serveChatEvents,
 };

@@ -1,12 +1,13 @@
 import type { chatRoutes } from '@bwalo/core/api/chat';
 import type { Input } from '@bwalo/core/api/route';
 import { DAY, later } from '@bwalo/core/rules/time';
-import { MoreThan } from 'typeorm';
+import { IsNull, MoreThan, Not } from 'typeorm';
 import { insertIfNew, newId, updateRow } from '../../db/query';
 import type { PlayerTx } from '../../runtime/context';
 import { refreshPlayers } from '../../runtime/live';
 import { conflict, limitReached } from '../../runtime/refusal';
-import { Group, GroupMember } from './entities';
+import { deletePhotos } from '../media/photos';
+import { Group, GroupMember, Message } from './entities';
 import { lockGroup } from './lockGroup';
 import { setMembers } from './members';
 import { getGroup } from './views';
@@ -45,14 +46,18 @@ export async function renameGroup(tx: PlayerTx, { id, name }: Input<typeof chatR
   return getGroup(tx, group);
 }
 
+async function deleteGroup(tx: PlayerTx, id: string): Promise<void> {
+  const withPhotos = await tx.db.findBy(Message, { groupId: id, photoName: Not(IsNull()) });
+  const photoNames = withPhotos.flatMap(({ photoName }) => photoName ?? []);
+  await deletePhotos(tx, photoNames);
+  await tx.db.delete(Group, { id });
+}
+
 export async function leaveGroup(tx: PlayerTx, { id }: { id: string }): Promise<void> {
   const group = await lockGroup(tx, id);
   refreshPlayers(tx, group.memberIds, ['Groups']);
   const heirId = group.memberIds.find((userId) => userId !== tx.me.id);
-  if (!heirId) {
-    await tx.db.delete(Group, { id });
-    return;
-  }
+  if (!heirId) return deleteGroup(tx, id);
   await tx.db.delete(GroupMember, { groupId: id, userId: tx.me.id });
   // The heir may have a regular four of their own.
   if (group.ownerId === tx.me.id)

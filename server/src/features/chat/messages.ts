@@ -1,5 +1,6 @@
 import type { chatRoutes, Message as MessageView } from '@bwalo/core/api/chat';
 import type { Input } from '@bwalo/core/api/route';
+import { photoNameIn } from '@bwalo/core/rules/photos';
 import { groupDigits, tidyLine } from '@bwalo/core/rules/text';
 import { DAY, later } from '@bwalo/core/rules/time';
 import sql from 'sql-template-tag';
@@ -7,15 +8,18 @@ import { insertIfNew, newId, selectRow, updateRow } from '../../db/query';
 import type { PlayerTx } from '../../runtime/context';
 import { playerRoom } from '../../runtime/live';
 import { badField, conflict, forbidden, limitReached, notFound } from '../../runtime/refusal';
+import { urlOfPhoto } from '../media/files';
+import { attachPhotos, deletePhotos } from '../media/photos';
 import { Message } from './entities';
 import { lockAnyGroup, type LockedGroup, lockGroup } from './lockGroup';
 import { notAMember } from './views';
 
 const MESSAGES_A_DAY = 2000;
 
-const viewOfOwn = ({ me }: PlayerTx, message: Message): MessageView => ({
+const viewOfOwn = (tx: PlayerTx, { photoName, ...message }: Message): MessageView => ({
   ...message,
-  senderName: me.name,
+  senderName: tx.me.name,
+  photoUrl: photoName && urlOfPhoto(tx, photoName),
   sentAt: message.sentAt.toISOString(),
   deletedAt: message.deletedAt?.toISOString() ?? null,
 });
@@ -51,20 +55,23 @@ async function checkSent(tx: PlayerTx, { matchId }: Message): Promise<void> {
 
 /** For the socket and REST alike. With a `matchId` it posts that match's card. */
 export async function sendMessage(tx: PlayerTx, input: Input<typeof chatRoutes.send>) {
-  const { id = newId(), groupId, photoUrl = null, matchId = null } = input;
+  const { id = newId(), groupId, photoUrl, matchId = null } = input;
   const text = input.text && tidyLine(input.text) ? input.text : null;
   if (!text && !photoUrl && !matchId) throw badField('text', 'Type a message first.');
+  if (photoUrl && matchId) throw badField('matchId', 'Send a photo or a match, not both at once.');
+  const photoName = photoNameIn(photoUrl ?? '') ?? null;
 
   const group = await lockGroup(tx, groupId);
   const identity = { id, groupId, senderId: tx.me.id };
   const sentAt = nextChangeTime(tx, group);
-  const message: Message = { ...identity, text, photoUrl, matchId, sentAt, deletedAt: null };
+  const message: Message = { ...identity, text, photoName, matchId, sentAt, deletedAt: null };
   if (!(await insertIfNew(tx, Message, message))) {
     const first = await tx.db.findOneBy(Message, identity);
     if (!first) throw conflict('Another message has that id.');
     return viewOfOwn(tx, first);
   }
   await checkSent(tx, message);
+  if (photoUrl) await attachPhotos(tx, id, [photoUrl], 'photoUrl');
   return publish(tx, group, message);
 }
 
@@ -77,7 +84,8 @@ export async function deleteMessage(tx: PlayerTx, { id }: { id: string }) {
 
   const group = await lockAnyGroup(tx, message.groupId);
   const deletedAt = nextChangeTime(tx, group);
-  await updateRow(tx, Message, message, { text: null, photoUrl: null, matchId: null, deletedAt });
+  if (message.photoName) await deletePhotos(tx, [message.photoName]);
+  await updateRow(tx, Message, message, { text: null, photoName: null, matchId: null, deletedAt });
   return publish(tx, group, message);
 }
 

@@ -13,30 +13,31 @@ import { isoTime, selectRow, selectRows } from '../../db/query';
 import type { PlayerCtx } from '../../runtime/context';
 import { notFound, Refusal } from '../../runtime/refusal';
 import { selectMatches } from '../matches/views';
-import { playerColumns } from '../players/directory';
+import { urlOfPhoto } from '../media/files';
+import { blockedWith, playerColumns } from '../players/directory';
 
 // In these queries `g` is a group, `mine` the viewer's membership of it and `m` a message.
 
 export const notAMember = () => new Refusal('not_found', "You aren't in this group.");
 
-const membershipsOf = (viewerId: string) => sql`(
-    SELECT ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
-           UNION SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId} ORDER BY 1) AS ids OFFSET 0
-  ) blocked
+// OFFSET 0 has the blocks read once, however often the query uses them.
+const membershipsOf = (viewerId: string) => sql`
+  (SELECT ${blockedWith(viewerId)} AS ids OFFSET 0) blocked
   JOIN group_members mine ON mine.user_id = ${viewerId} JOIN groups g ON g.id = mine.group_id`;
 
 const visibleMessages = sql`messages m
   WHERE m.group_id = g.id AND m.sent_at > mine.sees_after AND m.sender_id <> ALL (blocked.ids)`;
 
-const messageJson = sql`json_build_object(
+const messageJson = (ctx: PlayerCtx) => sql`json_build_object(
   'id', m.id, 'groupId', m.group_id, 'senderId', m.sender_id,
   'senderName', (SELECT name FROM users WHERE id = m.sender_id),
-  'text', m.text, 'photoUrl', m.photo_url, 'matchId', m.match_id,
+  'text', m.text, 'photoUrl', ${urlOfPhoto(ctx, '')}::text || m.photo_name, 'matchId', m.match_id,
   'sentAt', ${isoTime(sql`m.sent_at`)}, 'deletedAt', ${isoTime(sql`m.deleted_at`)})`;
 
 const headColumn = sql`json_build_object(
   'changedAt', ${isoTime(sql`g.changed_at`)},
-  'edition', hashtext(concat(g.edition, mine.added_at, blocked.ids))) AS head`;
+  'edition', hashtext(concat(
+    g.edition, mine.added_at, ARRAY(SELECT DISTINCT unnest(blocked.ids) ORDER BY 1)))) AS head`;
 
 const basicColumns = sql`g.id, g.name, g.is_regular_four AS "isRegularFour",
   ${isoTime(sql`mine.read_at`)} AS "readAt", ${headColumn}`;
@@ -74,7 +75,7 @@ export async function listGroups(ctx: PlayerCtx, { cursor, limit }: PageQuery) {
             SELECT FROM ${visibleMessages} AND m.sent_at > mine.read_at
               AND m.sender_id <> mine.user_id AND m.deleted_at IS NULL LIMIT 100) unread) AS unread
         FROM ${membershipsOf(ctx.me.id)} LEFT JOIN LATERAL (
-          SELECT m.sent_at, ${messageJson} AS message FROM ${visibleMessages}
+          SELECT m.sent_at, ${messageJson(ctx)} AS message FROM ${visibleMessages}
           ORDER BY m.sent_at DESC LIMIT 1) latest ON true
         ${before ? sql`WHERE (${activeAt}, g.id) < (${before[0]}, ${before[1]})` : empty}
         ORDER BY ${activeAt} DESC, g.id DESC LIMIT ${limit + 1}`,
@@ -106,7 +107,7 @@ export async function listMessages(ctx: PlayerCtx, input: Input<typeof chatRoute
   const { head, found } = await selectAsMember<{ head: Head; found: MessageView[] }>(
     ctx,
     groupId,
-    sql`${headColumn}, to_json(ARRAY(SELECT ${messageJson} FROM (${wanted}) m)) AS found`,
+    sql`${headColumn}, to_json(ARRAY(SELECT ${messageJson(ctx)} FROM (${wanted}) m)) AS found`,
   );
   const last = found.length > limit ? found[limit - 1] : undefined;
   const nextCursor = last ? (after ? changeTimeOf(last) : last.sentAt) : null;
