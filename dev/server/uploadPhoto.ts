@@ -1,11 +1,10 @@
 import type { ErrorBody } from '@bwalo/core/api/errors';
 import { mediaRoutes } from '@bwalo/core/api/media';
-import type { Account } from './client';
 
 /** Uploads as the app does, and gives the URL. A refusal is thrown with its status and code. */
 export async function uploadPhoto(
   server: { url: string },
-  account: Account,
+  account: { tokens: { accessToken: string } },
   bytes: Buffer,
   { fileName = 'photo.jpg', idempotencyKey = '' } = {},
 ): Promise<string> {

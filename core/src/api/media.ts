@@ -12,7 +12,7 @@ export const photoUrls = z.array(photoUrl).max(MAX_PHOTOS, `Add at most ${MAX_PH
 export const mediaRoutes = {
   upload: route('post', '/media', {
     summary: 'Upload a JPEG or PNG of up to 8 MB. Its URL is unguessable and needs no token',
-    input: z.object({ file: z.unknown().meta({ type: 'string', format: 'binary' }) }),
+    input: z.object({ file: z.custom<object>(Boolean).meta({ type: 'string', format: 'binary' }) }),
     output: z.object({ url: z.string() }),
   }),
 };

@@ -55,7 +55,8 @@ export function listFeed(ctx: PlayerCtx, { cursor, limit }: PageQuery) {
     sql`WITH sources AS (
           SELECT target_id AS source FROM follows
           WHERE follower_id = ${ctx.me.id} AND target_id NOT IN ${SUSPENDED}
-          UNION ALL SELECT ${ctx.me.id}
+          UNION SELECT id FROM clubs WHERE admin_ids @> ARRAY[${ctx.me.id}::uuid]
+          UNION SELECT ${ctx.me.id}
         ), skimmed AS (
           SELECT id FROM (
             SELECT id, created_at, source_id FROM posts WHERE ${isPast} ${NEWEST_FIRST}

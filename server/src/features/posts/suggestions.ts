@@ -29,7 +29,8 @@ export async function getSuggestions(ctx: PlayerCtx) {
             ORDER BY posted_at DESC NULLS LAST, u.id DESC LIMIT 5
           ) player
         )) AS players, to_json(ARRAY(
-          SELECT ${clubJson} FROM clubs c WHERE city = ${city} AND ${isNew(sql`c.id`)}
+          SELECT ${clubJson} FROM clubs c
+          WHERE city = ${city} AND ${id} <> ALL(admin_ids) AND ${isNew(sql`c.id`)}
           ORDER BY (SELECT max(created_at) FROM posts WHERE source_id = c.id) DESC NULLS LAST, c.id
           LIMIT 3
         )) AS clubs`,
