@@ -30,7 +30,13 @@ export const browserDevice: Device = {
   },
   MapView: BrowserMapView,
   DateTimePicker: BrowserDateTimePicker,
-  photoFiles: { keep: toDataUrl, toFormPart: readBlob, deleteAllBut: () => undefined },
+  photoFiles: {
+    read: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+    keep: toDataUrl,
+    toFormPart: readBlob,
+    // A data URL goes with the draft that holds it.
+    deleteAllBut: () => undefined,
+  },
   share: (text) =>
     navigator.clipboard.writeText(text).then(
       () => toast.done('Copied. On a phone, this opens the share sheet.'),

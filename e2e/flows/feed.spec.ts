@@ -10,13 +10,22 @@ const court = () => photos.plain().jpeg().toBuffer();
 const feedOf = async (player) => (await player.call(postRoutes.feed, {})).items;
 const photo = (page, name) => page.getByRole('img', { name, exact: true });
 
-test("check 12: a deleted post with 2 photos disappears from followers' feeds", async ({ server, openApp }) => {
+test("check 12: a deleted post with 2 photos disappears from followers' feeds", async ({
+  server,
+  openApp,
+}) => {
   const [author, follower] = await server.newFour();
   await follower.call(playerRoutes.follow, { type: 'user', id: author.id });
-  const [writing, reading] = await Promise.all([openApp(author, 'feed'), openApp(follower, 'feed')]);
+  const [writing, reading] = await Promise.all([
+    openApp(author, 'feed'),
+    openApp(follower, 'feed'),
+  ]);
   await expect(text(reading, 'No posts yet')).toBeVisible();
   const downloaded = new Set();
-  reading.on('request', (request) => request.url().includes('/media/') && downloaded.add(request.url()));
+  reading.on(
+    'request',
+    (request) => request.url().includes('/media/') && downloaded.add(request.url()),
+  );
 
   await button(writing, 'New post').click();
   await field(writing, 'Your post').fill('Finals day');
@@ -47,7 +56,10 @@ test("check 12: a deleted post with 2 photos disappears from followers' feeds", 
   for (const url of photoUrls) expect((await fetch(url)).status).toBe(404);
 });
 
-test('a bad file names its fault, and a failed upload keeps the draft and offers Retry', async ({ server, openApp }) => {
+test('a bad file names its fault, and a failed upload keeps the draft and offers Retry', async ({
+  server,
+  openApp,
+}) => {
   const author = await server.newPlayer();
   const page = await openApp(author, 'feed');
   await button(page, 'New post').click();
@@ -77,7 +89,10 @@ test('a bad file names its fault, and a failed upload keeps the draft and offers
   expect(await feedOf(author)).toMatchObject([{ text: 'Still here' }]);
 });
 
-test('a post written offline keeps its photos through restarts, and arrives once', async ({ server, openApp }) => {
+test('a post written offline keeps its photos through restarts, and arrives once', async ({
+  server,
+  openApp,
+}) => {
   const author = await server.newPlayer();
   const page = await openApp(author, 'feed');
   await expect(text(page, 'No posts yet')).toBeVisible();
@@ -87,7 +102,7 @@ test('a post written offline keeps its photos through restarts, and arrives once
   await pickPhotos(page, { 'one.jpg': await court(), 'two.jpg': await court() });
   await expect(text(page, '2 photos not uploaded')).toBeVisible();
 
-  await page.reload();
+  await page.goto('/app/feed');
   await button(page, 'Continue').click();
   await expect(photo(page, 'Photo 2')).toHaveJSProperty('naturalWidth', 640);
   await button(page, 'Post').click();
@@ -108,7 +123,10 @@ test('a post written offline keeps its photos through restarts, and arrives once
   expect((await server.store.query('SELECT FROM photos')).rowCount).toBe(2);
 });
 
-test('an empty feed suggests whom to follow, and a post there can be reported', async ({ server, openApp }) => {
+test('an empty feed suggests whom to follow, and a post there can be reported', async ({
+  server,
+  openApp,
+}) => {
   const [newcomer, local] = await server.newFour();
   const { id } = await local.call(postRoutes.create, { text: 'Cheap airtime, click here' });
   const page = await openApp(newcomer, 'feed');

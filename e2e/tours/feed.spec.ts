@@ -37,7 +37,9 @@ tour('writing a post', async ({ demo, openApp }) => {
   const page = await openApp(demo.people.grace, 'feed');
   await button(page, 'New post').click();
   await chip(page, 'Area 43 Padel').click();
-  await field(page, 'Your post').fill('A full house on Saturday morning. Thank you all for coming!');
+  await field(page, 'Your post').fill(
+    'A full house on Saturday morning. Thank you all for coming!',
+  );
   await pickPhotos(page, { 'a.jpg': await drawScene('morning'), 'b.jpg': await drawScene('kit') });
   await expect(button(page, 'Remove photo 2')).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);

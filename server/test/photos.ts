@@ -5,7 +5,9 @@ export const plain = (width = 640, height = 480, background = '#1B8492') =>
 
 /** The hardest thing there is to compress. */
 export const noise = (width: number, height: number) =>
-  sharp({ create: { width, height, channels: 3, noise: { type: 'gaussian', mean: 128, sigma: 60 } } });
+  sharp({
+    create: { width, height, channels: 3, noise: { type: 'gaussian', mean: 128, sigma: 60 } },
+  });
 
 /** Red above blue once upright, stored as a phone stores it: on its side, with where it was taken. */
 export async function sidewaysPhonePhoto() {
@@ -31,7 +33,8 @@ export const transparentPng = () =>
     .png()
     .toBuffer();
 
-export const renamedPdf = async () => Buffer.from('%PDF-1.7\n1 0 obj<</Type/Catalog>>endobj\n%%EOF');
+export const renamedPdf = async () =>
+  Buffer.from('%PDF-1.7\n1 0 obj<</Type/Catalog>>endobj\n%%EOF');
 
 export const cutInHalf = (bytes: Buffer) => bytes.subarray(0, bytes.length / 2);
 

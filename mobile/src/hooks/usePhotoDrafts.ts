@@ -45,7 +45,7 @@ export function usePhotoDrafts({ max = MAX_PHOTOS, initial = [] as string[] } = 
   }, [dispatch, first]);
 
   async function take(asset: ImagePickerAsset) {
-    const refusal = faultOf(asset);
+    const refusal = await faultOf(asset, photoFiles);
     if (refusal) return setFault(refusal);
     const uri = await photoFiles.keep(await compress(asset));
     setUris((others) => [...others, uri]);

@@ -32,6 +32,7 @@ export interface Device {
   MapView: ComponentType<MapViewProps> | null;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   photoFiles: {
+    read: (uri: string) => Promise<Uint8Array>;
     /** Gives a newly made photo a URI that still works after a restart. */
     keep: (uri: string) => Promise<string>;
     /** What `FormData` takes to send a kept photo, or null if the file has gone. */

@@ -1,3 +1,4 @@
+import { formatOf, isCutOff } from '@bwalo/core/rules/photoBytes';
 import {
   hasTooManyPixels,
   MAX_PHOTO_BYTES,
@@ -13,6 +14,7 @@ import {
   requestMediaLibraryPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
+import type { Device } from './Device';
 
 const SOURCES = {
   library: { ask: requestMediaLibraryPermissionsAsync, open: launchImageLibraryAsync },
@@ -36,12 +38,12 @@ export async function pickPhotos(source: PhotoSource, limit: number) {
 }
 
 /** Why a picked file can't be used, known before any data is spent on it. */
-export function faultOf(asset: ImagePickerAsset): string | undefined {
-  const { mimeType = 'image/jpeg', fileSize = 0, width } = asset;
-  if (!/^image\/(jpe?g|png)$/.test(mimeType)) return PHOTO_FAULTS.wrongType;
-  if (fileSize > MAX_PHOTO_BYTES) return PHOTO_FAULTS.tooHeavy;
-  if (width <= 0) return PHOTO_FAULTS.wrongType;
-  return hasTooManyPixels(asset) ? PHOTO_FAULTS.tooManyPixels : undefined;
+export async function faultOf(asset: ImagePickerAsset, { read }: Device['photoFiles']) {
+  if ((asset.fileSize ?? 0) > MAX_PHOTO_BYTES) return PHOTO_FAULTS.tooHeavy;
+  const bytes = await read(asset.uri);
+  if (!formatOf(bytes)) return PHOTO_FAULTS.wrongType;
+  if (hasTooManyPixels(asset)) return PHOTO_FAULTS.tooManyPixels;
+  return isCutOff(bytes) ? PHOTO_FAULTS.damaged : undefined;
 }
 
 /** Gives the URI of a smaller copy. */

@@ -15,8 +15,11 @@ export function wash(colours: string[], top: number, bottom: number) {
 }
 
 export const glow = (x: number, y: number, radius: number, colour: string) =>
-  times(4, (ring) =>
-    `<circle cx="${x}" cy="${y}" r="${radius * (1 + ring * 0.45)}" fill="${colour}" opacity="${ring ? 0.13 : 1}"/>`);
+  times(
+    4,
+    (ring) =>
+      `<circle cx="${x}" cy="${y}" r="${radius * (1 + ring * 0.45)}" fill="${colour}" opacity="${ring ? 0.13 : 1}"/>`,
+  );
 
 export const hills = (far: string, near: string) => `
   <path d="M0 400l130-70 90 30 150-95 110 20 120 95 170-25 140-70 130 55 160-20v190H0z" fill="${far}"/>
@@ -44,8 +47,16 @@ export function racket(face: string, rim: string) {
 }
 
 const LIMBS = {
-  ready: { arms: 'M-26-160l-26 44 22 20M26-160l34 36 26-24', legs: 'M-14-80l-22 40-6 40M14-80l24 38 2 42', hand: [100, -170] },
-  smash: { arms: 'M-26-162l-34-26-14-40M26-162l30-34-6-44', legs: 'M-14-80l-8 42-4 38M14-80l20 36 32 14', hand: [46, -268] },
+  ready: {
+    arms: 'M-26-160l-26 44 22 20M26-160l34 36 26-24',
+    legs: 'M-14-80l-22 40-6 40M14-80l24 38 2 42',
+    hand: [100, -170],
+  },
+  smash: {
+    arms: 'M-26-162l-34-26-14-40M26-162l30-34-6-44',
+    legs: 'M-14-80l-8 42-4 38M14-80l20 36 32 14',
+    hand: [46, -268],
+  },
 } as const;
 
 export function player(shirt: string, pose: keyof typeof LIMBS) {

@@ -1,5 +1,17 @@
 import sharp from 'sharp';
-import { acacia, ball, floodlight, glow, hills, placed, racket, rally, times, trophy, wash } from './parts';
+import {
+  acacia,
+  ball,
+  floodlight,
+  glow,
+  hills,
+  placed,
+  racket,
+  rally,
+  times,
+  trophy,
+  wash,
+} from './parts';
 
 const CONFETTI = ['#DFF45A', '#FF8A5B', '#FFFFFF', '#7FD6E0'];
 

@@ -9,6 +9,7 @@ import { usePhotoDrafts } from '@/hooks/usePhotoDrafts';
 import { useZodForm } from '@/hooks/useZodForm';
 import type { ScreenProps } from '@/navigation/screens';
 import { useConfirm } from '@/shared/Confirm';
+import { toast } from '@/shared/toast';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { postDrafted } from '@/store/postDraftSlice';
 import { summaryOf } from './summaryOf';
@@ -58,7 +59,8 @@ export function usePostForm({ route: { params = {} }, navigation }: ScreenProps<
       form: { screen: 'NewPost', params: {} },
       replaces,
       done: 'Posted',
-      onError: form.showError,
+      onError: (error) =>
+        navigation.isFocused() ? form.showError(error) : toast.error(error.message),
     });
     if (!sent) return setDrafting(true);
     markSaved();

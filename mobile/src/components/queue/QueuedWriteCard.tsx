@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { Button } from '@/shared/Button';
 import { Card } from '@/shared/Card';
 import { useConfirm } from '@/shared/Confirm';
@@ -7,15 +8,16 @@ import { IconDisc } from '@/shared/Icon';
 import { Inline, Stack } from '@/shared/Layout';
 import { Pill } from '@/shared/Pill';
 import { Text } from '@/shared/Text';
-import { useAppDispatch } from '@/store';
+import { useAppDispatch, useIsOnline } from '@/store';
 import { type QueuedWrite, writeRemoved } from '@/store/queueSlice';
 
 /** A write that waits for a connection, or that the server refused. */
-export function QueuedWriteCard({ write }: { write: QueuedWrite }) {
+export function QueuedWriteCard({ write, children }: { write: QueuedWrite; children?: ReactNode }) {
   const { idempotencyKey, title, detail, form, refusal, wasSent } = write;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const whileWaiting = useIsOnline() ? 'Sending' : 'Will send when online';
 
   async function discard() {
     const question = {
@@ -44,9 +46,10 @@ export function QueuedWriteCard({ write }: { write: QueuedWrite }) {
           )}
         </Stack>
       </Inline>
+      {children}
       <FieldError message={refusal} />
       <Inline justify="space-between" wrap>
-        <Pill tone={tone} label={refusal ? 'Not sent' : 'Will send when online'} />
+        <Pill tone={tone} label={refusal ? 'Not sent' : whileWaiting} />
         {!wasSent && (
           <Inline gap="md">
             {form && (

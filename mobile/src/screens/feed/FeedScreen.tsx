@@ -17,6 +17,7 @@ export function FeedScreen() {
   const { queued } = useCreatePost();
   const draft = useAppSelector(({ postDraft }) => postDraft.draft);
   const writePost = () => navigation.navigate('NewPost');
+  const newPost = <Button icon="pencil-outline" label="New post" onPress={writePost} />;
   return (
     <TabScreen title="Feed" subtitle="Players and clubs you follow">
       <PagedList
@@ -38,13 +39,18 @@ export function FeedScreen() {
             icon="image-multiple-outline"
             title="No posts yet"
             text="Follow players and clubs to see their news and photos here."
-          />
+          >
+            {newPost}
+            <Button
+              variant="outlined"
+              label="Find players"
+              onPress={() => navigation.navigate('Search')}
+            />
+          </EmptyState>
         }
         footer={<View style={styles.footer}>{feed.data && <Suggestions />}</View>}
       />
-      <View style={styles.floating}>
-        <Button icon="pencil-outline" label="New post" onPress={writePost} />
-      </View>
+      {feed.data?.length !== 0 && <View style={styles.floating}>{newPost}</View>}
     </TabScreen>
   );
 }

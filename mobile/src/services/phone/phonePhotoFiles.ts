@@ -12,6 +12,7 @@ function folder(): Directory {
 const keptFile = (uri: string) => new File(folder(), Paths.basename(uri));
 
 export const phonePhotoFiles: Device['photoFiles'] = {
+  read: (uri) => new File(uri).bytes(),
   async keep(uri) {
     const kept = keptFile(uri);
     await new File(uri).move(kept);

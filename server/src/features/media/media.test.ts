@@ -23,7 +23,10 @@ test('a sideways phone photo comes out upright, with no location in it', async (
 
   const url = await upload(original);
   expect(aspectOf(url)).toBe(0.75);
-  for (const [copy, height] of [[url, 1600], [thumbnailOf(url), 720]]) {
+  for (const [copy, height] of [
+    [url, 1600],
+    [thumbnailOf(url), 720],
+  ]) {
     const bytes = await download(copy);
     const { exif, xmp, iptc, ...rest } = await sharp(bytes).metadata();
     expect(rest).toMatchObject({ width: height * 0.75, height });
@@ -41,10 +44,25 @@ test.each([
   ['a file named .JPG', 'IMG_0042.JPG', () => red().jpeg().toBuffer(), 'red'],
   ['a PNG with no extension', 'photo', () => red().png().toBuffer(), 'red'],
   ['a 16-bit PNG', 'deep.png', () => red().toColourspace('rgb16').png().toBuffer(), 'red'],
-  ["a printer's CMYK JPEG", 'poster.jpg', () => red().toColourspace('cmyk').jpeg().toBuffer(), 'red'],
-  ['a grey JPEG', 'grey.jpg', () => plain(9, 9, 'white').toColourspace('b-w').jpeg().toBuffer(), 'white'],
+  [
+    "a printer's CMYK JPEG",
+    'poster.jpg',
+    () => red().toColourspace('cmyk').jpeg().toBuffer(),
+    'red',
+  ],
+  [
+    'a grey JPEG',
+    'grey.jpg',
+    () => plain(9, 9, 'white').toColourspace('b-w').jpeg().toBuffer(),
+    'white',
+  ],
   ['a sliver', 'line.png', () => plain(20_000, 1, 'red').png().toBuffer(), 'red'],
-  ['50 megapixels', 'big.jpg', () => plain(10_000, 5000, 'red').jpeg({ optimiseCoding: false }).toBuffer(), 'red'],
+  [
+    '50 megapixels',
+    'big.jpg',
+    () => plain(10_000, 5000, 'red').jpeg({ optimiseCoding: false }).toBuffer(),
+    'red',
+  ],
 ])('%s works', async (_, fileName, make, colour) => {
   const url = await upload(await make(), { fileName });
   expect(await topAndBottomOf(await download(url))).toEqual([colour, colour]);
@@ -56,8 +74,18 @@ test.each([
   ['a renamed WebP', () => red().webp().toBuffer(), 400, "isn't a JPEG or PNG"],
   ['an empty file', () => Buffer.alloc(0), 400, "isn't a JPEG or PNG"],
   ['a cut-off JPEG', photos.cutOffJpeg, 400, 'cut off'],
-  ['a cut-off PNG', async () => photos.cutInHalf(await noise(200, 200).png().toBuffer()), 400, 'cut off'],
-  ['a cut-off progressive JPEG', async () => photos.cutInHalf(await noise(400, 400).jpeg({ progressive: true }).toBuffer()), 400, 'cut off'],
+  [
+    'a cut-off PNG',
+    async () => photos.cutInHalf(await noise(200, 200).png().toBuffer()),
+    400,
+    'cut off',
+  ],
+  [
+    'a cut-off progressive JPEG',
+    async () => photos.cutInHalf(await noise(400, 400).jpeg({ progressive: true }).toBuffer()),
+    400,
+    'cut off',
+  ],
   ['the first bytes of a JPEG', () => small.subarray(0, 20), 400, 'cut off'],
   ['9 MB', () => photos.jpegOfMegabytes(9), 413, 'over 8 MB'],
   ['60 megapixels', photos.sixtyMegapixels, 413, 'over 50 megapixels'],
@@ -104,7 +132,9 @@ test('only its uploader can attach a photo, and only once', async () => {
   const other = await server.newPlayer();
   await expect(other.call(postRoutes.create, { photoUrls })).rejects.toThrow('your unused uploads');
   const { id } = await player.call(postRoutes.create, { photoUrls });
-  await expect(player.call(postRoutes.create, { photoUrls })).rejects.toThrow('your unused uploads');
+  await expect(player.call(postRoutes.create, { photoUrls })).rejects.toThrow(
+    'your unused uploads',
+  );
   await expect(player.call(postRoutes.create, { id, text: 'Again' })).rejects.toThrow('already');
   await expect(
     player.call(postRoutes.create, { photoUrls: [`${server.url}/elsewhere.jpg`] }),

@@ -1,15 +1,14 @@
 import { hash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
-import { text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
+import { formatOf } from '@bwalo/core/rules/photoBytes';
 import { MAX_PHOTO_BYTES, PHOTO_FAULTS } from '@bwalo/core/rules/photos';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { badField } from '../../runtime/refusal';
 import { checkDimensions, preparePhoto, tooLarge } from './prepare';
-
-const JPEG_OR_PNG = /^(ffd8ff|89504e470d0a1a0a)/;
 
 const readForm = promisify(
   multer({
@@ -30,8 +29,8 @@ function refuseForm(error: unknown): never {
 
 /** Judged by the first bytes, so that no other format's decoder ever sees an upload. */
 async function checkType(path: string): Promise<void> {
-  const start = await text(createReadStream(path, { end: 7, encoding: 'hex' }));
-  if (!JPEG_OR_PNG.test(start)) throw badField('file', PHOTO_FAULTS.wrongType);
+  const start = await buffer(createReadStream(path, { end: 7 }));
+  if (!formatOf(start)) throw badField('file', PHOTO_FAULTS.wrongType);
 }
 
 let lastInLine: Promise<unknown> = Promise.resolve();

@@ -33,9 +33,9 @@ async function postWithPhotos(author) {
 }
 
 const filesLeftOf = async ({ photoUrls }) =>
-  (await Promise.all([...photoUrls, ...photoUrls.map(thumbnailOf)].map((url) => fetch(url)))).filter(
-    ({ ok }) => ok,
-  ).length;
+  (
+    await Promise.all([...photoUrls, ...photoUrls.map(thumbnailOf)].map((url) => fetch(url)))
+  ).filter(({ ok }) => ok).length;
 
 test('deleting a post takes it from every feed, and its files with it', async () => {
   const [author, follower, stranger] = await server.newFour();
@@ -74,7 +74,10 @@ test("a club's post reaches its followers, and only its admins write or delete o
   const created = await post(admin, 'New lights', { clubId: club.id });
   expect(created.source).toEqual({ type: 'club', id: club.id, name: 'Posting Padel' });
   expect((await member.call(postRoutes.feed, {})).items).toEqual([created]);
-  expect([await feedOf(admin), await pageOf(club, friend)]).toEqual([['New lights'], ['New lights']]);
+  expect([await feedOf(admin), await pageOf(club, friend)]).toEqual([
+    ['New lights'],
+    ['New lights'],
+  ]);
   expect([await feedOf(friend), await pageOf(admin, friend)]).toEqual([[], []]);
 
   await expect(member.call(postRoutes.remove, created)).rejects.toMatchObject({ status: 403 });
@@ -120,7 +123,10 @@ test('suggestions are adults and clubs of the city whom the player could follow'
     ['Viewer', 'Poster', 'Followed', 'Blocker'].map((name) => inZomba(name)),
   );
   await inZomba('Newcomer');
-  await post(await inZomba('Junior', { birthYear: server.clock.now().getUTCFullYear() - 15 }), 'Hi');
+  await post(
+    await inZomba('Junior', { birthYear: server.clock.now().getUTCFullYear() - 15 }),
+    'Hi',
+  );
   await post(poster, 'Moni');
   await follow(viewer, followed);
   await blocker.call(playerRoutes.block, viewer);

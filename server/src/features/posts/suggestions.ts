@@ -1,12 +1,11 @@
 import type { postRoutes } from '@bwalo/core/api/posts';
 import type { Output } from '@bwalo/core/api/route';
+import { lastAdultBirthYear } from '@bwalo/core/rules/freeTime';
 import sql, { type Sql } from 'sql-template-tag';
 import { selectRow } from '../../db/query';
 import type { PlayerCtx } from '../../runtime/context';
 import { clubJson } from '../clubs/directory';
 import { blockBetween, playerColumns } from '../players/directory';
-
-const ADULT_AGE = 18;
 
 /** Those who posted lately come first, then the newest. Nobody under 18 is shown to strangers. */
 export async function getSuggestions(ctx: PlayerCtx) {
@@ -24,7 +23,7 @@ export async function getSuggestions(ctx: PlayerCtx) {
               ) seen GROUP BY id
             ) candidate, LATERAL (SELECT * FROM users WHERE id = candidate.id LIMIT 1) u
             WHERE u.city = ${city} AND u.id <> ${id} AND u.suspended_at IS NULL
-              AND u.birth_year <= ${ctx.now.getUTCFullYear() - ADULT_AGE}
+              AND u.birth_year <= ${lastAdultBirthYear(ctx.now)}
               AND ${isNew(sql`u.id`)} AND NOT ${blockBetween(sql`u.id`, id)}
             ORDER BY posted_at DESC NULLS LAST, u.id DESC LIMIT 5
           ) player
