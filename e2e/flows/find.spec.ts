@@ -85,12 +85,19 @@ test('an organiser opens seats, widens the range for a player who then joins, an
   await expect(button(guest, 'Join')).toBeDisabled();
   await button(guest, /3 spots left/).click();
   await expect(text(guest, 'For levels 2.5–3.5')).toBeVisible();
-  await expect(text(guest, 'This match is for levels 2.5–3.5, and yours is 3.70.')).toBeVisible();
+  await expect(text(guest, 'Below your level, 3.70')).toBeVisible();
 
   await button(host, 'Change').click();
   await button(host, 'Raise the highest level').click();
   await button(sheet(host), 'Save').click();
+  await button(host, 'Match options').click();
+  await button(host, /^Edit match/).click();
   await button(guest, 'Join').click();
+  await expect(text(guest, 'You owe MWK 5,000')).toBeVisible();
+  await seatPlayer(host, 'partner', 'Mphatso Kalua');
+  await button(host, 'Save changes').click();
+  await expect(text(host, 'Aisha just joined')).toBeVisible();
+  for (const step of ['Not now', 'Back', 'Discard']) await button(host, step).click();
   await expect(text(host, 'MWK 5,000 to collect')).toBeVisible();
 
   await button(host, 'Change').click();
@@ -144,6 +151,10 @@ test('a player chooses a four, and Invite all seats them and tells their chat', 
   const { items } = await friends[2].call(chatRoutes.messages, { groupId });
   expect(items).toMatchObject([{ matchId: match.id }]);
 
+  await button(page, 'Back').click();
+  await button(page, 'Chat').click();
+  await expect(text(page, 'Regular four')).toBeVisible();
+  await expect(text(page, 'Area 43 Padel')).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Remove Mphatso Kalua').click();
   await button(sheet(page), 'Remove').click();

@@ -20,7 +20,7 @@ tour('open matches', async ({ demo, openApp }) => {
     .click();
   await capture(page, 'open-match');
   await button(page, 'Back').click();
-  await button(openMatchCards(page).filter({ hasText: 'yours is' }), /spots left/)
+  await button(openMatchCards(page).filter({ hasText: 'your level,' }), /spots left/)
     .first()
     .click();
   await capture(page, 'open-match-other-level');
@@ -62,7 +62,7 @@ tour('my four and free players', async ({ demo, openApp }) => {
   await freePlayer(page, 'Blessings').click();
   await freePlayer(page, 'Kondwani').click();
   await capture(page, 'available-ticked');
-  await button(page, 'Post a time').click();
+  await button(page, 'Post another').click();
   await capture(page, 'free-time');
   await pickTime(page, 'Until', '16:00');
   await button(page, 'Post').click();
@@ -98,8 +98,7 @@ tour('a quiet town, then long names and large amounts', async ({ server, openApp
   });
   await player.call(findRoutes.setFour, { playerIds: [other.id] });
   await server.newMatch(other, friends.slice(1), {
-    ...{ clubId: club.id, start: later(mine.from, 3 * DAY).toISOString(), costMwk: 5_000_000 },
-    ...{ isOpen: true, levelMin: 2.75, levelMax: 3.25 },
+    clubId: club.id, start: later(mine.from, 3 * DAY).toISOString(), costMwk: 5_000_000, isOpen: true, levelMin: 2.75, levelMax: 3.25,
   });
   for (const segment of ['available', 'four', 'open']) {
     await page.goto(`/app/find?segment=${segment}`);

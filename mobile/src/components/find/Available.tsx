@@ -11,7 +11,7 @@ import { ScrollBody } from '@/shared/ScrollBody';
 import { useFindParams } from './findTab';
 import { FreePlayers } from './FreePlayers';
 import { WindowCard } from './WindowCard';
-import { describeWindow } from './windowDraft';
+import { describeStart } from './windowDraft';
 
 export function Available() {
   const navigation = useNavigation();
@@ -55,7 +55,7 @@ export function Available() {
       <WindowCard mine={shown} />
       {windows.length > 1 && (
         <ChoiceChips
-          options={windows.map((one) => ({ value: one.id, label: describeWindow(one, now) }))}
+          options={windows.map((one) => ({ value: one.id, label: describeStart(one, now) }))}
           value={shown.id}
           onChange={(id) => show({ windowId: id })}
         />

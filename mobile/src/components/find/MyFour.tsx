@@ -15,6 +15,7 @@ import { Note } from '@/shared/Note';
 import { ScrollBody } from '@/shared/ScrollBody';
 import { Section } from '@/shared/Section';
 import { Sheet } from '@/shared/Sheet';
+import { toast } from '@/shared/toast';
 import { FourCard } from './FourCard';
 import { RegularRow } from './RegularRow';
 
@@ -23,7 +24,8 @@ function Regulars({ four: { groupId, players } }: { four: Four }) {
   const { run, ...saving } = useSetFour();
   const [isChoosing, setChoosing] = useState(false);
   const recent = useMatchHabits({}).data?.partners.slice(0, OTHERS_IN_A_FOUR) ?? [];
-  const choose = () => setChoosing(true);
+  const { disabledReason } = saving;
+  const choose = () => (disabledReason ? toast.info(disabledReason) : setChoosing(true));
   const save = (next: Player[], done?: string) =>
     run({ playerIds: next.map(({ id }) => id) }, { done });
 
@@ -36,6 +38,7 @@ function Regulars({ four: { groupId, players } }: { four: Four }) {
   }
 
   async function remove(player: Regular) {
+    if (disabledReason) return toast.info(disabledReason);
     const name = firstName(player.name);
     const isSure = await confirm({
       title: `Remove ${name}?`,
@@ -73,7 +76,7 @@ function Regulars({ four: { groupId, players } }: { four: Four }) {
           >
             <Button
               label="Choose players"
-              disabledReason={saving.disabledReason}
+              disabledReason={disabledReason}
               onPress={choose}
             />
           </EmptyState>

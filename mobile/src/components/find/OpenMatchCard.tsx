@@ -3,11 +3,9 @@ import { formatKwacha } from '@bwalo/core/rules/kwacha';
 import {
   formatLevelRange,
   isSeated,
-  obstacleToJoining,
   spotsLeft,
 } from '@bwalo/core/rules/openSeats';
 import { firstName, plural } from '@bwalo/core/rules/text';
-import { formatInMalawi, formatTimeSpan } from '@bwalo/core/rules/time';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -22,10 +20,10 @@ import { Inline, Stack } from '@/shared/Layout';
 import { Pill } from '@/shared/Pill';
 import { Text } from '@/shared/Text';
 import { Touchable } from '@/shared/Touchable';
-import { useJoin } from './useJoin';
+import { levelGap, useJoin } from './useJoin';
 
 export const priceEach = ({ eachMwk }: MatchSummary) =>
-  eachMwk > 0 ? `${formatKwacha(eachMwk)} each` : 'Free to play';
+  eachMwk > 0 ? `${formatKwacha(eachMwk)} each` : 'No court cost';
 
 export function SpotsPill({ match }: { match: MatchSummary }) {
   const spots = spotsLeft(match);
@@ -38,15 +36,14 @@ export const OpenMatchCard = memo(function OpenMatchCard({ match }: { match: Mat
   const openMatch = () => open({ type: 'match', id: match.id });
   const join = useJoin(match, openMatch);
   const isIn = isSeated(match, me.id);
-  const obstacle = !isIn && obstacleToJoining(match, me)?.[1];
+  const obstacle = !isIn && levelGap(match, me.rating);
   const names = match.players.map(({ userId, name }) =>
     userId === me.id ? 'You' : firstName(name),
   );
-  const when = `${formatInMalawi(match.start, 'd MMM')} · ${formatTimeSpan(match.start, match.durationMin)}`;
   return (
     <Card role="group" aria-label={`Open match at ${match.club.name}, ${whenOf(match)}`}>
       <Touchable onPress={openMatch} style={styles.summary}>
-        <MatchHeadline match={match} detail={when} />
+        <MatchHeadline match={match} />
         <Inline wrap>
           <SpotsPill match={match} />
           <Pill tone="neutral" label={`Level ${formatLevelRange(match)}`} />

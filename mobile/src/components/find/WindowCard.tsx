@@ -54,7 +54,7 @@ export function WindowCard({ mine }: { mine: Availability }) {
           grow
           small
           variant="accent"
-          label="Post a time"
+          label="Post another"
           onPress={() => navigation.navigate('FreeTime')}
         />
         <Button grow small variant="outlinedOnDark" label="Withdraw" onPress={withdraw} />

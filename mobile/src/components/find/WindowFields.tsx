@@ -6,7 +6,6 @@ import { useNow } from '@/hooks/useNow';
 import { Chip, ChipRow } from '@/shared/Chip';
 import { CityField } from '@/shared/CityField';
 import { DayChips, TimeField } from '@/shared/DateTimeFields';
-import { FieldError } from '@/shared/FieldFrame';
 import { Inline, Stack } from '@/shared/Layout';
 import { Note } from '@/shared/Note';
 import { Section } from '@/shared/Section';
@@ -21,7 +20,7 @@ interface Props {
 /** A fault shows at one end but any field can mend it, so each change checks both ends again. */
 function useField<Name extends keyof WindowDraft>(control: Props['control'], name: Name) {
   const { field, fieldState } = useController({ control, name, rules: { deps: ['from', 'to'] } });
-  return { value: field.value, onChange: field.onChange, fault: fieldState.error?.message };
+  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
 }
 
 export function WindowFields({ control, others }: Props) {
@@ -52,8 +51,7 @@ export function WindowFields({ control, others }: Props) {
           ))}
         </ChipRow>
       </Section>
-      <Stack gap="sm">
-        <Inline>
+<Inline align="flex-start">
           <Stack grow>
             <TimeField label="From" {...from} />
           </Stack>
@@ -61,8 +59,6 @@ export function WindowFields({ control, others }: Props) {
             <TimeField label="Until" {...to} />
           </Stack>
         </Inline>
-        <FieldError message={from.fault ?? to.fault} />
-      </Stack>
       <CityField {...city} />
       {replaced.length > 0 && (
         <Note

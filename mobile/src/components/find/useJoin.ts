@@ -1,7 +1,8 @@
 import type { MatchSummary } from '@bwalo/core/api/matches';
 import { overlapOf } from '@bwalo/core/rules/freeTime';
 import { formatKwacha } from '@bwalo/core/rules/kwacha';
-import { obstacleToJoining } from '@bwalo/core/rules/openSeats';
+import { formatRating } from '@bwalo/core/rules/level';
+import { isInRange, obstacleToJoining } from '@bwalo/core/rules/openSeats';
 import { later, MINUTE } from '@bwalo/core/rules/time';
 import { whenOf } from '@/components/matches/matchMoney';
 import { useJoinMatch } from '@/hooks/api/find';
@@ -14,6 +15,12 @@ const spanOf = ({ start, durationMin }: MatchSummary) => ({
   from: start,
   to: later(start, durationMin * MINUTE),
 });
+
+/** The server's sentence in short, for beside the range itself. */
+export const levelGap = (match: MatchSummary, rating: number) =>
+  isInRange(rating, match)
+    ? undefined
+    : `${rating < match.levelMin ? 'Above' : 'Below'} your level, ${formatRating(rating)}`;
 
 /** The Join button. Leaving undoes a join, so it asks first only if the player is busy then. */
 export function useJoin(match: MatchSummary, onJoined?: () => void): ButtonProps {
@@ -44,6 +51,6 @@ export function useJoin(match: MatchSummary, onJoined?: () => void): ButtonProps
     label: 'Join',
     onPress: join,
     busy,
-    disabledReason: obstacleToJoining(match, me)?.[1] ?? disabledReason,
+    disabledReason: levelGap(match, me.rating) ?? obstacleToJoining(match, me)?.[1] ?? disabledReason,
   };
 }

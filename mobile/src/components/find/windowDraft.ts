@@ -1,7 +1,7 @@
 import { city } from '@bwalo/core/api/fields';
 import type { Availability } from '@bwalo/core/api/find';
 import type { City } from '@bwalo/core/rules/cities';
-import { faultInWindow, formatHours, type Span } from '@bwalo/core/rules/freeTime';
+import { faultInWindow, type Span } from '@bwalo/core/rules/freeTime';
 import { addDays, atMalawiTime, dayOf, formatNearDay, timeOf } from '@bwalo/core/rules/time';
 import { z } from 'zod';
 import { serverNow } from '@/services/serverClock';
@@ -45,9 +45,8 @@ export function newWindowDraft(at: City, posted: Availability[], now: number): W
   return { day, from: EVENING.from, to: EVENING.to, city: at };
 }
 
-/** "Today", "Tomorrow" or "Thu 7 Jan". */
-export const dayTitle = ({ from }: Span, now: number) =>
-  formatNearDay(from, now).replace(/^./, (letter) => letter.toUpperCase());
-
-export const describeWindow = (span: Span, now: number) =>
-  `${dayTitle(span, now)} · ${formatHours(span)}`;
+/** "Tomorrow · 17:00" or "Thu 7 Jan · 17:00". */
+export function describeStart({ from }: Span, now: number): string {
+  const day = formatNearDay(from, now).replace(/^./, (letter) => letter.toUpperCase());
+  return `${day} · ${timeOf(from)}`;
+}

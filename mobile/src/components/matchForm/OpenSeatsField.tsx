@@ -49,8 +49,8 @@ function explain({ value, emptySeats, hasStarted }: Props): string {
   if (hasStarted) return 'Nobody can join after the start. Turn off to split among those in it.';
   if (emptySeats === 0) return 'The match is full. If someone leaves, their seat opens.';
   return value
-    ? `You carry the cost of ${plural(emptySeats, 'seat')} until someone joins.`
-    : 'Let players at the right level find this match and join.';
+    ? `You pay for ${plural(emptySeats, 'seat')} until players join.`
+    : 'Let players at your level join.';
 }
 
 /** Shows nothing where there is no seat to open and none to close. */

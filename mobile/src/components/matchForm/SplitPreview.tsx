@@ -14,18 +14,16 @@ export function SplitPreview({ costMwk, otherPlayers, isOpen }: Props) {
   if (otherPlayers === 0 && !isOpen) {
     return <Note icon="call-split" title="Just you so far" text="Add players to split the cost." />;
   }
-  const { eachMwk, organiserMwk } = splitCost(
-    costMwk,
-    splitWays(otherPlayers + 1, isOpen),
-    otherPlayers,
-  );
+  const ways = splitWays(otherPlayers + 1, isOpen);
+  const { eachMwk, organiserMwk } = splitCost(costMwk, ways);
+  const collect = `You'll collect ${formatKwacha(costMwk - organiserMwk)}`;
   const ownPart =
     organiserMwk === eachMwk ? 'You pay the club.' : `Your part is ${formatKwacha(organiserMwk)}.`;
   return (
     <Note
       icon="call-split"
       title={`${formatKwacha(eachMwk)} each`}
-      text={`${ownPart} You'll collect ${formatKwacha(costMwk - organiserMwk)}.`}
+      text={ways > otherPlayers + 1 ? `${collect} if every seat fills.` : `${ownPart} ${collect}.`}
     />
   );
 }

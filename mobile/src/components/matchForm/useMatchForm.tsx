@@ -1,10 +1,11 @@
 import type { MatchSummary } from '@bwalo/core/api/matches';
 import { formatKwacha } from '@bwalo/core/rules/kwacha';
+import { firstName } from '@bwalo/core/rules/text';
 import { formatDayTime } from '@bwalo/core/rules/time';
 import { randomUUID } from 'expo-crypto';
 import { effectsOfEdit } from '@/components/matches/effectsOnMoney';
 import { MoneyEffects } from '@/components/matches/MoneyEffects';
-import { useAddMatch, useEditMatch } from '@/hooks/api/matches';
+import { useAddMatch, useEditMatch, useMatch } from '@/hooks/api/matches';
 import { useMe } from '@/hooks/api/me';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -14,9 +15,12 @@ import { useConfirm } from '@/shared/Confirm';
 import {
   draftOf,
   FORM_FIELDS,
+  type Lineup,
+  lineupOf,
   type MatchDraft,
   type MatchFields,
   matchFormSchema,
+  toInvitees,
 } from './matchDraft';
 
 /** Only what differs is sent, so that an edit that waited offline doesn't undo others' changes. */
@@ -36,6 +40,7 @@ export function useMatchForm({ route, navigation }: ScreenProps<'MatchForm'>, in
   const confirm = useConfirm();
   const add = useAddMatch();
   const edit = useEditMatch();
+  const latest = useMatch(editing ? { id: editing.id } : null).data;
 
   function queueOptions(fields: MatchFields) {
     const draft = structuredClone(form.getValues());
@@ -49,8 +54,27 @@ export function useMatchForm({ route, navigation }: ScreenProps<'MatchForm'>, in
     };
   }
 
+  /** Someone may join an open match while its form is up, and a new line-up would unseat them. */
+  async function mayUnseatNewcomers(match: MatchSummary, lineup: Lineup) {
+    const known = [...match.players, ...lineup].map((player) => player?.userId);
+    const newcomers = latest?.players.filter(({ userId }) => userId && !known.includes(userId));
+    return (
+      !newcomers?.length ||
+      confirm({
+        title: `${newcomers.map(({ name }) => firstName(name)).join(' and ')} just joined`,
+        message: 'Saving these players takes them out of the match.',
+        action: 'Save anyway',
+        isDestructive: true,
+      })
+    );
+  }
+
   async function saveChanges(match: MatchSummary, fields: MatchFields) {
-    const effects = effectsOfEdit(match, fields, form.getValues('lineup'));
+    const changes = differences(matchFormSchema.parse(draftOf(match, me.id)), fields);
+    const current = latest ?? match;
+    const lineup = changes.players ? form.getValues('lineup') : lineupOf(current, me.id);
+    if (!(await mayUnseatNewcomers(match, lineup))) return undefined;
+    const effects = effectsOfEdit(current, { ...fields, players: toInvitees(lineup) }, lineup);
     const isSure =
       !effects.some(({ isChanged }) => isChanged) ||
       (await confirm({
@@ -59,7 +83,6 @@ export function useMatchForm({ route, navigation }: ScreenProps<'MatchForm'>, in
         action: 'Confirm changes',
       }));
     if (!isSure) return undefined;
-    const changes = differences(matchFormSchema.parse(draftOf(match, me.id)), fields);
     return edit.run({ id: match.id, ...changes }, queueOptions(fields));
   }
 

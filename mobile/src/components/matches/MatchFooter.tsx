@@ -37,7 +37,7 @@ function useMoneyAction(match: Match): ButtonProps | undefined {
 export function MatchFooter({ match }: { match: Match }) {
   const me = useMe();
   const join = useJoin(match);
-  const isOnOffer = match.isOpen && !isSeated(match, me.id);
+  const isOnOffer = match.isOpen && match.status === 'scheduled' && !isSeated(match, me.id);
   const mainAction = useMoneyAction(match) ?? (isOnOffer ? join : undefined);
   return (
     <Inline align="flex-start">

@@ -1,6 +1,8 @@
 import type { Match, MatchSummary } from '@bwalo/core/api/matches';
 import { formatKwacha, totalMwk } from '@bwalo/core/rules/kwacha';
+import { spotsLeft } from '@bwalo/core/rules/openSeats';
 import { isUnpaid } from '@bwalo/core/rules/shares';
+import { plural } from '@bwalo/core/rules/text';
 import { EmptySeats, SeatOffer } from '@/components/find/OpenSeats';
 import { ShareRow } from '@/components/money/ShareRow';
 import { useMe } from '@/hooks/api/me';
@@ -15,6 +17,7 @@ function headline(match: MatchSummary, myId: string): string {
   if (match.organiserId === myId) {
     if (toCollectMwk > 0) return `${formatKwacha(toCollectMwk)} to collect`;
     if (toRefundMwk > 0) return `${formatKwacha(toRefundMwk)} to refund`;
+    if (spotsLeft(match) > 0) return `Waiting for ${plural(spotsLeft(match), 'player')}`;
   } else {
     const unpaid = match.shares.filter(isUnpaid);
     const owing = totalMwk(unpaid.filter(({ payerId }) => payerId === myId));
@@ -37,7 +40,7 @@ export function MoneySummary({ match }: { match: MatchSummary }) {
         <Text variant="caption">{`Court cost ${formatKwacha(match.costMwk)} · ${formatKwacha(match.eachMwk)} each`}</Text>
       </Stack>
       {match.status !== 'cancelled' && (
-        <SegmentBar total={match.players.length} filled={moneyOf(match).settledCount} />
+        <SegmentBar total={match.players.length + spotsLeft(match)} filled={moneyOf(match).settledCount} />
       )}
     </Card>
   );

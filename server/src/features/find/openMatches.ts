@@ -15,6 +15,8 @@ export function listOpenMatches(ctx: PlayerCtx, input: Input<typeof findRoutes.o
   const { levelMin, levelMax } = only
     ? { levelMin: me.rating, levelMax: me.rating }
     : levelRangeAround(me.rating);
+  // With `= ANY`, PostgreSQL gives up the index's order and sorts all of the city's matches.
+  const isInCity = sql`array_position(ARRAY(SELECT id FROM clubs WHERE city = ${city}), club_id) IS NOT NULL`;
   // A blocked player who sits as a guest hides nothing, since that would tell who the guest is.
   const seatsAllowIt = sql`(
     SELECT count(*) < ${SEATS_IN_A_MATCH}
@@ -26,8 +28,7 @@ export function listOpenMatches(ctx: PlayerCtx, input: Input<typeof findRoutes.o
     sql`SELECT id FROM matches m
         WHERE is_open AND status = 'scheduled' AND start > ${now}
           ${last ? sql`AND (start, id) > (${last[0]}, ${last[1]})` : empty}
-          AND club_id = ANY(ARRAY(SELECT id FROM clubs WHERE city = ${city}))
-          AND level_min <= ${levelMax} AND level_max >= ${levelMin} AND ${seatsAllowIt}
+          AND ${isInCity} AND level_min <= ${levelMax} AND level_max >= ${levelMin} AND ${seatsAllowIt}
           AND (SELECT suspended_at IS NULL FROM users WHERE id = m.organiser_id)
         ORDER BY start, id LIMIT ${limit + 1}`,
     limit,
