@@ -2,10 +2,12 @@ import { chatRoutes } from '@bwalo/core/api/chat';
 import { clubRoutes } from '@bwalo/core/api/clubs';
 import { findRoutes } from '@bwalo/core/api/find';
 import { matchRoutes } from '@bwalo/core/api/matches';
-import { addDays, atMalawiTime, dayOf } from '@bwalo/core/rules/time';
+import { addDays, atMalawiTime, dayOf, formatDay } from '@bwalo/core/rules/time';
+import { bookableClub } from '../../server/test/bookableClub';
 import { freePlayer, openMatchCards, pickTime } from '../support/finding';
 import { button, chip, expect, field, sheet, test, text } from '../support/fixtures';
 import { cutOff } from '../support/network';
+import { seatPlayer } from '../support/steps';
 
 async function playerWithAClub(server) {
   const [, ...friends] = await server.newFour();
@@ -159,6 +161,25 @@ test('a player chooses a four, and Invite all seats them and tells their chat', 
   await button(page, 'Remove Mphatso Kalua').click();
   await button(sheet(page), 'Remove').click();
   await expect(button(page, 'Add a player')).toBeVisible();
+});
+
+test('Invite all takes the four into Book court too', async ({ server, openApp }) => {
+  const { date } = await bookableClub(server);
+  const [player, ...friends] = await server.newFour();
+  const playerIds = friends.map(({ id }) => id);
+  const { groupId } = await player.call(findRoutes.setFour, { playerIds });
+  const page = await openApp(player, 'find?segment=four');
+  await button(page, 'Invite all').click();
+  await button(sheet(page), /^Book court/).click();
+  await chip(page, formatDay(atMalawiTime(date))).click();
+  await button(page, 'Court 1 at 18:00, free').click();
+  await button(page, /^Confirm/).click();
+  await expect(text(page, 'MWK 15,000 to collect')).toBeVisible();
+  expect((await friends[0].call(chatRoutes.messages, { groupId })).items).toHaveLength(1);
+
+  await button(page, 'Match options').click();
+  await button(page, /^Edit match/).click();
+  await expect(text(page, 'A booked match keeps its court and time.')).toBeVisible();
 });
 
 test('a time posted offline goes out later, shows who overlaps, starts a match and is withdrawn', async ({

@@ -98,7 +98,12 @@ tour('a quiet town, then long names and large amounts', async ({ server, openApp
   });
   await player.call(findRoutes.setFour, { playerIds: [other.id] });
   await server.newMatch(other, friends.slice(1), {
-    clubId: club.id, start: later(mine.from, 3 * DAY).toISOString(), costMwk: 5_000_000, isOpen: true, levelMin: 2.75, levelMax: 3.25,
+    clubId: club.id,
+    start: later(mine.from, 3 * DAY).toISOString(),
+    costMwk: 5_000_000,
+    isOpen: true,
+    levelMin: 2.75,
+    levelMax: 3.25,
   });
   for (const segment of ['available', 'four', 'open']) {
     await page.goto(`/app/find?segment=${segment}`);

@@ -74,11 +74,7 @@ function Regulars({ four: { groupId, players } }: { four: Four }) {
             title="Who do you play with?"
             text="Save your three regulars. You get a chat together, and one tap invites them all."
           >
-            <Button
-              label="Choose players"
-              disabledReason={disabledReason}
-              onPress={choose}
-            />
+            <Button label="Choose players" disabledReason={disabledReason} onPress={choose} />
           </EmptyState>
           {recent.length === OTHERS_IN_A_FOUR && (
             <Note

@@ -1,16 +1,12 @@
 import type { MatchSummary } from '@bwalo/core/api/matches';
 import { formatKwacha } from '@bwalo/core/rules/kwacha';
-import {
-  formatLevelRange,
-  isSeated,
-  spotsLeft,
-} from '@bwalo/core/rules/openSeats';
+import { formatLevelRange, isSeated, spotsLeft } from '@bwalo/core/rules/openSeats';
 import { firstName, plural } from '@bwalo/core/rules/text';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { MatchHeadline } from '@/components/matches/MatchHeadline';
-import { whenOf } from '@/components/matches/matchMoney';
+import { priceEach, whenOf } from '@/components/matches/matchMoney';
 import { space } from '@/constants/theme';
 import { useMe } from '@/hooks/api/me';
 import { useOpenLink } from '@/navigation/useOpenLink';
@@ -21,9 +17,6 @@ import { Pill } from '@/shared/Pill';
 import { Text } from '@/shared/Text';
 import { Touchable } from '@/shared/Touchable';
 import { levelGap, useJoin } from './useJoin';
-
-export const priceEach = ({ eachMwk }: MatchSummary) =>
-  eachMwk > 0 ? `${formatKwacha(eachMwk)} each` : 'No court cost';
 
 export function SpotsPill({ match }: { match: MatchSummary }) {
   const spots = spotsLeft(match);

@@ -5,6 +5,7 @@ import { SEATS_IN_A_MATCH } from '@bwalo/core/rules/split';
 import { firstName, plural } from '@bwalo/core/rules/text';
 import { useState } from 'react';
 import { Divider } from 'react-native-paper';
+import { priceEach } from '@/components/matches/matchMoney';
 import { LevelRangeBar } from '@/components/matchForm/LevelRangeBar';
 import { useMe } from '@/hooks/api/me';
 import { Button } from '@/shared/Button';
@@ -13,7 +14,7 @@ import { Facts } from '@/shared/Facts';
 import { Inline, Stack } from '@/shared/Layout';
 import { Note } from '@/shared/Note';
 import { Text } from '@/shared/Text';
-import { priceEach, SpotsPill } from './OpenMatchCard';
+import { SpotsPill } from './OpenMatchCard';
 import { OpenSeatsSheet } from './OpenSeatsSheet';
 
 /** What someone who might join needs to know. It shows nothing to anyone else. */

@@ -51,14 +51,14 @@ export function WindowFields({ control, others }: Props) {
           ))}
         </ChipRow>
       </Section>
-<Inline align="flex-start">
-          <Stack grow>
-            <TimeField label="From" {...from} />
-          </Stack>
-          <Stack grow>
-            <TimeField label="Until" {...to} />
-          </Stack>
-        </Inline>
+      <Inline align="flex-start">
+        <Stack grow>
+          <TimeField label="From" {...from} />
+        </Stack>
+        <Stack grow>
+          <TimeField label="Until" {...to} />
+        </Stack>
+      </Inline>
       <CityField {...city} />
       {replaced.length > 0 && (
         <Note

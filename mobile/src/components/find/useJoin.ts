@@ -51,6 +51,7 @@ export function useJoin(match: MatchSummary, onJoined?: () => void): ButtonProps
     label: 'Join',
     onPress: join,
     busy,
-    disabledReason: levelGap(match, me.rating) ?? obstacleToJoining(match, me)?.[1] ?? disabledReason,
+    disabledReason:
+      levelGap(match, me.rating) ?? obstacleToJoining(match, me)?.[1] ?? disabledReason,
   };
 }

@@ -40,7 +40,10 @@ export function MoneySummary({ match }: { match: MatchSummary }) {
         <Text variant="caption">{`Court cost ${formatKwacha(match.costMwk)} · ${formatKwacha(match.eachMwk)} each`}</Text>
       </Stack>
       {match.status !== 'cancelled' && (
-        <SegmentBar total={match.players.length + spotsLeft(match)} filled={moneyOf(match).settledCount} />
+        <SegmentBar
+          total={match.players.length + spotsLeft(match)}
+          filled={moneyOf(match).settledCount}
+        />
       )}
     </Card>
   );

@@ -1,7 +1,8 @@
 import type { MatchSummary } from '@bwalo/core/api/matches';
 import { formatKwacha, totalMwk } from '@bwalo/core/rules/kwacha';
+import { formatLevelRange, spotsLeft } from '@bwalo/core/rules/openSeats';
 import { isUnpaid } from '@bwalo/core/rules/shares';
-import { firstName } from '@bwalo/core/rules/text';
+import { firstName, plural } from '@bwalo/core/rules/text';
 import { formatDay, formatTimeSpan } from '@bwalo/core/rules/time';
 
 const unpaidShares = (match: MatchSummary) =>
@@ -18,6 +19,15 @@ export const moneyOf = (match: MatchSummary) => ({
 
 export const whenOf = ({ start, durationMin }: MatchSummary) =>
   `${formatDay(start)} · ${formatTimeSpan(start, durationMin)}`;
+
+export const priceEach = ({ eachMwk }: MatchSummary) =>
+  eachMwk > 0 ? `${formatKwacha(eachMwk)} each` : 'No court cost';
+
+const invitation = (match: MatchSummary) => [
+  '',
+  `${plural(spotsLeft(match), 'spot')} left for levels ${formatLevelRange(match)}. ${priceEach(match)}.`,
+  `Join from Bwalo's Find tab, in ${match.club.city}.`,
+];
 
 /** For a WhatsApp group. It holds no pay link, since each link is one person's. */
 export function summaryText(match: MatchSummary): string {
@@ -47,6 +57,7 @@ export function summaryText(match: MatchSummary): string {
   return [
     ...heading,
     teams.join(' vs '),
+    ...(spotsLeft(match) > 0 ? invitation(match) : []),
     ...(match.shares.length > 0 ? money : []),
     '',
     'Sent from Bwalo',

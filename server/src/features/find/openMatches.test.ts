@@ -8,6 +8,7 @@ import { playerRoutes } from '@bwalo/core/api/players';
 import { CITIES } from '@bwalo/core/rules/cities';
 import { HOUR, later } from '@bwalo/core/rules/time';
 import { expect, test } from 'vitest';
+import { outcome } from '#test/bookableClub';
 import { server, shareOf } from '#test/serverPerFile';
 import { startServerProcess } from '#test/serverProcess';
 import { User } from '../players/entities';
@@ -182,17 +183,12 @@ test('50 joins at once on one seat, across two server processes, have one winner
 
   const outcomes = await Promise.all(
     rivals.map((rival, turn) =>
-      processes[turn % 2]
-        .as(rival)(matchRoutes.join, { id: match.id })
-        .then(
-          () => 'joined',
-          ({ status, message }) => `${status} ${message}`,
-        ),
+      outcome(processes[turn % 2].as(rival)(matchRoutes.join, { id: match.id })),
     ),
   );
-  expect(outcomes.toSorted()).toEqual([...Array(49).fill('409 Match is full'), 'joined']);
+  expect(outcomes.toSorted()).toEqual([...Array(49).fill('409 Match is full'), 'ok']);
   const { players } = await organiser.call(matchRoutes.get, { id: match.id });
-  expect(players.slice(3)).toMatchObject([{ userId: rivals[outcomes.indexOf('joined')].id }]);
+  expect(players.slice(3)).toMatchObject([{ userId: rivals[outcomes.indexOf('ok')].id }]);
   expect(await ledger(organiser, match)).toEqual([
     '0 share 5000 paid',
     ...[1, 2, 3].map((seat) => `${seat} share 5000 pending`),
