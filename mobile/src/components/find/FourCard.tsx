@@ -27,26 +27,26 @@ export function FourCard({ groupId, players, onAdd }: Props) {
     <FeatureCard>
       <Inline gap="xs" align="flex-start">
         {seats.map((player, seat) => (
-          <Stack key={seat} gap="xs" align="center" grow>
-            {player ? (
-              <Avatar name={player.name} size={52} ringed />
-            ) : (
-              <Touchable aria-label="Fill this place" onPress={onAdd}>
-                <Avatar name={null} size={52} />
-              </Touchable>
-            )}
-            <Inline>
-              <Stack gap="none" grow>
-                <Text variant="label" colour="onDark" lines={1} centred>
-                  {seat === 0 ? 'You' : firstName(player?.name ?? 'Add')}
-                </Text>
-                {player && (
-                  <Text variant="caption" colour="onDarkMuted" centred>
-                    {formatRating(player.rating)}
-                  </Text>
-                )}
-              </Stack>
+          <Stack key={seat} gap="xs" grow>
+            <Inline justify="center">
+              {player ? (
+                <Avatar name={player.name} size={52} ringed />
+              ) : (
+                <Touchable aria-label="Fill this place" onPress={onAdd}>
+                  <Avatar name={null} size={52} />
+                </Touchable>
+              )}
             </Inline>
+            <Stack gap="none">
+              <Text variant="label" colour="onDark" lines={1} centred>
+                {seat === 0 ? 'You' : firstName(player?.name ?? 'Add')}
+              </Text>
+              {player && (
+                <Text variant="caption" colour="onDarkMuted" centred>
+                  {formatRating(player.rating)}
+                </Text>
+              )}
+            </Stack>
           </Stack>
         ))}
       </Inline>

@@ -33,7 +33,7 @@ function Regulars({ four: { groupId, players } }: { four: Four }) {
     // A second pick before the first is saved would be sent without the first.
     if (saving.busy) return;
     const isLast = players.length + 1 === OTHERS_IN_A_FOUR;
-    const done = isLast ? 'Your four is ready' : `${firstName(player.name)} is in your four`;
+    const done = isLast ? 'Your four is ready' : undefined;
     if ((await save([...players, player], done)) && isLast) setChoosing(false);
   }
 

@@ -1,5 +1,4 @@
 import type { MatchSummary } from '@bwalo/core/api/matches';
-import { formatKwacha } from '@bwalo/core/rules/kwacha';
 import { formatLevelRange, isSeated, spotsLeft } from '@bwalo/core/rules/openSeats';
 import { firstName, plural } from '@bwalo/core/rules/text';
 import { memo } from 'react';

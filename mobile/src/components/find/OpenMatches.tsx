@@ -54,8 +54,8 @@ export function OpenMatches() {
         count > 0 && (
           <Stack>
             <Note
-              title="None at the right time?"
-              text={`Tell ${city} when you're free.`}
+              title="Free to play?"
+              text={`Tell ${city} when.`}
               action={<Button small variant="outlined" {...post} />}
             />
             <Note

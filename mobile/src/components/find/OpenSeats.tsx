@@ -1,5 +1,4 @@
 import type { Match, MatchSummary } from '@bwalo/core/api/matches';
-import { formatKwacha } from '@bwalo/core/rules/kwacha';
 import { formatLevelRange, isSeated, spotsLeft } from '@bwalo/core/rules/openSeats';
 import { SEATS_IN_A_MATCH } from '@bwalo/core/rules/split';
 import { firstName, plural } from '@bwalo/core/rules/text';
@@ -8,11 +7,14 @@ import { Divider } from 'react-native-paper';
 import { priceEach } from '@/components/matches/matchMoney';
 import { LevelRangeBar } from '@/components/matchForm/LevelRangeBar';
 import { useMe } from '@/hooks/api/me';
+import { useOpenLink } from '@/navigation/useOpenLink';
+import { Avatar } from '@/shared/Avatar';
 import { Button } from '@/shared/Button';
-import { Card } from '@/shared/Card';
-import { Facts } from '@/shared/Facts';
+import { Card, RowCard } from '@/shared/Card';
+import { IconDisc } from '@/shared/Icon';
 import { Inline, Stack } from '@/shared/Layout';
 import { Note } from '@/shared/Note';
+import { Row } from '@/shared/Row';
 import { Text } from '@/shared/Text';
 import { SpotsPill } from './OpenMatchCard';
 import { OpenSeatsSheet } from './OpenSeatsSheet';
@@ -20,6 +22,7 @@ import { OpenSeatsSheet } from './OpenSeatsSheet';
 /** What someone who might join needs to know. It shows nothing to anyone else. */
 export function SeatOffer({ match }: { match: MatchSummary }) {
   const me = useMe();
+  const open = useOpenLink();
   const organiser = match.players.find(({ userId }) => userId === match.organiserId)?.name;
   if (!organiser || spotsLeft(match) === 0 || isSeated(match, me.id)) return null;
   const paying = match.eachMwk > 0 ? `You pay ${firstName(organiser)} once you're in. ` : '';
@@ -37,13 +40,22 @@ export function SeatOffer({ match }: { match: MatchSummary }) {
         <Text variant="strong">{`For levels ${formatLevelRange(match)}`}</Text>
         <LevelRangeBar range={match} />
       </Card>
-      <Facts
-        facts={{
-          Organiser: organiser,
-          City: match.club.city,
-          'Court cost': match.costMwk > 0 && formatKwacha(match.costMwk),
-        }}
-      />
+      <RowCard>
+        <Row
+          chevron
+          title={organiser}
+          detail="Organiser"
+          leading={<Avatar name={organiser} />}
+          onPress={() => open({ type: 'player', id: match.organiserId })}
+        />
+        <Row
+          chevron
+          title={match.club.name}
+          detail={match.club.city}
+          leading={<IconDisc name="map-marker-outline" />}
+          onPress={() => open({ type: 'club', id: match.club.id })}
+        />
+      </RowCard>
     </>
   );
 }

@@ -38,16 +38,14 @@ export function OverlapRow({ overlap, mine, isTicked, onToggle }: Props) {
         onPress={onToggle}
         style={styles.choice}
       >
-        <Stack gap="sm" grow>
-          <Inline>
-            <Stack gap="none" grow>
-              <Text variant="strong" lines={2}>
-                {name}
-              </Text>
-              <Text variant="caption">{shared}</Text>
-            </Stack>
+        <Stack gap="xs" grow>
+          <Inline justify="space-between">
+            <Text variant="strong" lines={2}>
+              {name}
+            </Text>
             <Pill tone={isNear ? 'good' : 'neutral'} label={formatRating(rating)} />
           </Inline>
+          <Text variant="caption">{shared}</Text>
           <View style={styles.window}>
             <View style={{ flexGrow: minutesIn({ from: mine.from, to: overlap.from }) }} />
             <View style={[styles.shared, { flexGrow: minutesIn(overlap) }]} />

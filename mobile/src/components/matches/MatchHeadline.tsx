@@ -1,13 +1,11 @@
 import type { MatchSummary } from '@bwalo/core/api/matches';
 import { spotsLeft } from '@bwalo/core/rules/openSeats';
 import { formatInMalawi, formatTimeSpan } from '@bwalo/core/rules/time';
-import { useWindowDimensions } from 'react-native';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { AvatarStack } from '@/shared/Avatar';
 import { DateTile } from '@/shared/DateTile';
 import { Inline, Stack } from '@/shared/Layout';
 import { Text } from '@/shared/Text';
-
-export { spotsLeft };
 
 /** The top line of any card about a match: its day, its club and who is in. */
 export function MatchHeadline({ match, detail }: { match: MatchSummary; detail?: string }) {
@@ -16,7 +14,7 @@ export function MatchHeadline({ match, detail }: { match: MatchSummary; detail?:
     ...Array<null>(spotsLeft(match)).fill(null),
   ];
   const when = `${formatInMalawi(match.start, 'd MMM')} · ${formatTimeSpan(match.start, match.durationMin)}`;
-  const isNarrow = useWindowDimensions().width < 360;
+  const isNarrow = useIsNarrow();
   return (
     <Inline gap={isNarrow ? 'sm' : 'md'}>
       <DateTile date={match.start} />
@@ -26,7 +24,14 @@ export function MatchHeadline({ match, detail }: { match: MatchSummary; detail?:
         </Text>
         <Text variant="caption">{detail ?? when}</Text>
       </Stack>
-      <AvatarStack names={names} size={isNarrow ? 28 : 32} />
+      {isNarrow ? (
+        <Stack gap="none">
+          <AvatarStack names={names.slice(0, 2)} size={28} />
+          <AvatarStack names={names.slice(2)} size={28} />
+        </Stack>
+      ) : (
+        <AvatarStack names={names} />
+      )}
     </Inline>
   );
 }

@@ -8,6 +8,7 @@ import { OpenMatches } from '@/components/find/OpenMatches';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { space } from '@/constants/theme';
 import { useMe } from '@/hooks/api/me';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocateCity, useSearchCity } from '@/hooks/useSearchCity';
 import { ChoiceChips } from '@/shared/Chip';
 
@@ -16,17 +17,19 @@ const SEGMENTS = [
   { value: 'four', label: 'My four', Content: MyFour },
   { value: 'available', label: 'Available', Content: Available },
 ] as const;
+const NARROW_SEGMENTS = [{ ...SEGMENTS[0], label: 'Open' }, ...SEGMENTS.slice(1)];
 
 export function FindScreen() {
   const { segment, show } = useFindParams();
   const { value, Content } = SEGMENTS.find((one) => one.value === segment) ?? SEGMENTS[0];
   const levels = formatLevelRange(levelRangeAround(useMe().rating));
+  const isNarrow = useIsNarrow();
   useLocateCity();
   return (
     <TabScreen title="Find a game" subtitle={`${useSearchCity()} · level ${levels}`}>
       <View style={styles.segments}>
         <ChoiceChips
-          options={SEGMENTS}
+          options={isNarrow ? NARROW_SEGMENTS : SEGMENTS}
           value={value}
           onChange={(next) => show({ segment: next })}
         />
