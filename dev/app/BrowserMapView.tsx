@@ -1,4 +1,4 @@
-import type { MouseEvent } from 'react';
+import { type MouseEvent, useId } from 'react';
 import { colours, tones } from '@/constants/theme';
 import type { MapViewProps } from '@/services/Device';
 
@@ -6,6 +6,7 @@ const DEGREES_A_PIXEL = 0.00003;
 
 /** A drawing of made-up streets, which slides under the pin as a map would. */
 export function BrowserMapView({ pin, onMovePin }: MapViewProps) {
+  const patternId = useId();
   function movePin({ clientX, clientY, currentTarget }: MouseEvent) {
     const { x, y, width, height } = currentTarget.getBoundingClientRect();
     onMovePin?.({
@@ -17,7 +18,7 @@ export function BrowserMapView({ pin, onMovePin }: MapViewProps) {
   return (
     <svg role="img" aria-label="Stand-in map" width="100%" height="100%" onClick={movePin}>
       <pattern
-        id={`streets${pin.lat}`}
+        id={patternId}
         width="240"
         height="180"
         patternUnits="userSpaceOnUse"
@@ -32,7 +33,7 @@ export function BrowserMapView({ pin, onMovePin }: MapViewProps) {
         />
         <path d="M0 6h240M234 0v180" stroke={colours.card} strokeWidth="12" />
       </pattern>
-      <rect width="100%" height="100%" fill={`url(#streets${pin.lat})`} />
+      <rect width="100%" height="100%" fill={`url(#${patternId})`} />
       <svg x="50%" y="50%" overflow="visible">
         <path d="M0 0c-8-12-14-18-14-26a14 14 0 0 1 28 0c0 8-6 14-14 26z" fill={colours.primary} />
         <circle cy="-26" r="5" fill={colours.ball} />

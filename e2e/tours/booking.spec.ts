@@ -37,7 +37,9 @@ tour('booking a court', async ({ demo, server, openApp }) => {
 });
 
 tour('running a club', async ({ demo, openApp }) => {
-  const page = await openApp(demo.people.grace, `club/${demo.clubIds.area43}/admin`);
+  const page = await openApp(demo.people.grace, 'settings');
+  await button(page, /Club dashboard/).click();
+  await capture(page, 'admin-today', { height: 1200 });
   await chip(page, formatDay(demo.at(1, '12:00'))).click();
   await capture(page, 'admin-day', { height: 980 });
   await button(page, 'Block Court 3 at 18:00').click();
@@ -49,6 +51,8 @@ tour('running a club', async ({ demo, openApp }) => {
   await capture(page, 'admin-cancel');
   await button(page, 'Keep it').click();
 
+  await chip(page, 'Tournaments').click();
+  await capture(page, 'admin-tournaments');
   await chip(page, 'Setup').click();
   await capture(page, 'admin-setup', { height: 1500 });
   await button(page, /^Court 1/).click();

@@ -1,7 +1,7 @@
 import { bookingRoutes, type Court } from '@bwalo/core/api/bookings';
 import { clubAdminRoutes } from '@bwalo/core/api/clubAdmin';
 import { inIso, type Timetable, USUAL_TIMETABLE } from '@bwalo/core/rules/slots';
-import { later, MINUTE } from '@bwalo/core/rules/time';
+import { HOUR, later, MINUTE, toMs } from '@bwalo/core/rules/time';
 import type { Account } from '../client';
 import { lineup } from './matches';
 import type { DemoWorld } from './world';
@@ -56,8 +56,19 @@ export async function addBookings({ server, people, clubIds, at }: DemoWorld): P
   const block = (time: ReturnType<typeof timeOn>, note: string) =>
     grace.call(clubAdminRoutes.block, { ...time, note });
 
-  // Until tomorrow afternoon every court is left free, for the tournament that is running now.
+  // The hours around now belong to the tournament that is running.
+  const today = ['06:00', '07:30', '16:30', '18:00', '19:30']
+    .map((time) => at(0, time))
+    .filter((start) => Math.abs(toMs(start) - toMs(server.clock.now())) > 6 * HOUR);
+
   await server.clock.visit(at(-2, '13:00'), async () => {
+    for (const [index, start] of today.entries()) {
+      await book(
+        [aisha, blessings, mphatso][index] ?? tiyamike,
+        timeOn(area43[index % 3], start, 90),
+        [people.yankho],
+      );
+    }
     await book(aisha, timeOn(area43[1], at(1, '16:30'), 180), [dalitso, grace, blessings]);
     await book(tiyamike, timeOn(area43[2], at(1, '15:00'), 90), [grace]);
     await book(blessings, timeOn(area43[0], at(1, '19:30'), 90), [mphatso, tiyamike]);

@@ -48,7 +48,7 @@ function BlockForm({ court, slot, ends, onClose }: Props) {
         control={control}
         name="note"
         label="Note"
-        placeholder="Booked by phone, coaching, repairs"
+        placeholder="Booked by phone"
         hint="Optional. Only your club's admins see it."
       />
       <Button label="Block slot" icon="lock-outline" onPress={block} {...blocking} />

@@ -2,6 +2,7 @@ import { dayOf } from '@bwalo/core/rules/time';
 import { useState } from 'react';
 import { ClubDiary } from '@/components/clubAdmin/ClubDiary';
 import { ClubSettings } from '@/components/clubAdmin/ClubSettings';
+import { ClubTournaments } from '@/components/tournaments/ClubTournaments';
 import { useClubSetup, useDiary } from '@/hooks/api/clubAdmin';
 import { useWatch } from '@/hooks/useWatch';
 import type { ScreenProps } from '@/navigation/screens';
@@ -13,6 +14,7 @@ import { StackScreen } from '@/shared/StackScreen';
 
 const PARTS = [
   { value: 'diary', label: 'Bookings' },
+  { value: 'tournaments', label: 'Tournaments' },
   { value: 'settings', label: 'Setup' },
 ] as const;
 
@@ -38,6 +40,7 @@ export function ClubAdminScreen({ route }: ScreenProps<'ClubAdmin'>) {
                   onSetUp={() => setPart('settings')}
                 />
               )}
+              {part === 'tournaments' && <ClubTournaments clubId={id} />}
               {part === 'settings' && <ClubSettings club={club} />}
             </>
           )}

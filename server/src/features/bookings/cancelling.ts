@@ -8,6 +8,7 @@ import type { PlayerTx, Tx } from '../../runtime/context';
 import { refreshPlayers } from '../../runtime/live';
 import { conflict, Refusal } from '../../runtime/refusal';
 import { notify } from '../activity/notify';
+import { Club } from '../clubs/Club';
 import { callOffMatch } from '../matches/edit';
 import type { Match } from '../matches/entities';
 import { lockMatch } from '../matches/lockMatch';
@@ -16,7 +17,6 @@ import { queueText } from '../texts/outbox';
 import { cancelWhere, lockDiaries } from './courtTime';
 import { Booking } from './entities';
 import { type FoundBooking, requireBooking, toBookingView } from './views';
-import { Club } from '../clubs/Club';
 
 const tooLate = () =>
   conflict("A booking can't be cancelled less than 24 hours before its start. Ask the club.");
