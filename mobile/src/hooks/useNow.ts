@@ -1,13 +1,18 @@
 import { MINUTE } from '@bwalo/core/rules/time';
 import { useEffect, useState } from 'react';
-import { serverNow } from '@/services/serverClock';
+import { onClockCorrected, serverNow } from '@/services/serverClock';
 
 /** The server's time, renewed at an interval. */
 export function useNow(everyMs = MINUTE): number {
   const [now, setNow] = useState(serverNow);
   useEffect(() => {
-    const timer = setInterval(() => setNow(serverNow()), everyMs);
-    return () => clearInterval(timer);
+    const renew = () => setNow(serverNow());
+    const timer = setInterval(renew, everyMs);
+    const stopListening = onClockCorrected(renew);
+    return () => {
+      clearInterval(timer);
+      stopListening();
+    };
   }, [everyMs]);
   return now;
 }
