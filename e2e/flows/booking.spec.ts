@@ -5,8 +5,10 @@ import {
   DAY,
   dayOf,
   formatDay,
+  HOUR,
   later,
   MINUTE,
+  toMs,
 } from '@bwalo/core/rules/time';
 import type { Page } from '@playwright/test';
 import { bookableClub, clubWithAdmin } from '../../server/test/bookableClub';
@@ -74,6 +76,25 @@ test('a player books two slots in a row, changes the time without losing players
   await expect(text(page, 'Match cancelled')).toBeVisible();
   await button(page, 'Back').click();
   await openSlots(page, date);
+});
+
+test("a confirmation whose answer is lost still ends on the match, which can't be cancelled on its last day", async ({
+  server,
+  openApp,
+}) => {
+  const { date, slot } = await bookableClub(server);
+  const page = await openSlots(await openApp(await server.newPlayer()), date);
+  await button(page, 'Court 1 at 18:00, free').click();
+  await page.route('**/confirm', (route) => route.fetch().then(() => route.abort()));
+  await button(page, 'Confirm · MWK 20,000').click();
+  await expect(button(page, 'Match options')).toBeVisible();
+
+  await server.advance(toMs(slot().start) - 23 * HOUR - toMs(server.clock.now()));
+  await page.reload();
+  await expect(text(page, /only the club can cancel/)).toBeVisible();
+  await button(page, 'Match options').click();
+  await expect(button(page, /^Ask the club to cancel/)).toContainText('Free cancellation ended');
+  await expect(button(page, /^Cancel match/)).toHaveCount(0);
 });
 
 test('an admin sets up a club, blocks a slot and cancels a booking', async ({
