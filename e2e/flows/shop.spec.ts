@@ -7,6 +7,7 @@ import { photograph } from '../../dev/server/demo/productPictures/studio';
 import { BALLS } from '../../server/test/listing';
 import { button, chip, expect, field, sheet, test, text } from '../support/fixtures';
 import { cutOff } from '../support/network';
+import { pickPhotos } from '../support/photos';
 
 const orderedItem = (page: Page) => page.getByRole('group', { name: 'Ordered item' });
 
@@ -25,10 +26,7 @@ test('check 11: reserving the only item leaves stock 0, and the order goes on to
   await seller.context().grantPermissions(['geolocation']);
   await seller.context().setGeolocation({ latitude: -13.9432, longitude: 33.8021 });
   await button(seller, 'Start selling').click();
-  const picking = seller.waitForEvent('filechooser');
-  await button(seller, 'Gallery').click();
-  const buffer = await photograph(tubeOfBalls, 'deep');
-  await (await picking).setFiles({ name: 'balls.jpg', mimeType: 'image/jpeg', buffer });
+  await pickPhotos(seller, { 'balls.jpg': await photograph(tubeOfBalls, 'deep') });
   await expect(button(seller, 'Remove photo 1')).toBeVisible();
   await field(seller, 'Title').fill('Match balls');
   await field(seller, 'Price').fill('K18 500');
@@ -119,10 +117,12 @@ test('an edit keeps a reservation made meanwhile, whose stock comes back after a
   await button(page, /^Balls, tube of 3/).click();
   await button(page, 'Edit listing').click();
   await field(page, 'Price').fill('20k');
+  await page.getByRole('img', { name: 'Stand-in map' }).click({ position: { x: 20, y: 24 } });
   await buyer.call(orderRoutes.reserve, { productId: id, qty: 2 });
   await button(page, 'Save changes').click();
   await expect(text(page, 'MWK 20,000')).toBeVisible();
   await expect(text(page, '3 in stock')).toBeVisible();
+  await expect(text(page, /^-13\.921\d\d, 33\.79\d+$/)).toBeVisible();
 
   await server.advance(DAY);
   await expect(text(page, '5 in stock')).toBeVisible();

@@ -1,4 +1,5 @@
-import { repeat, shadow } from './studio';
+import { times } from '../pictures/parts';
+import { shadow } from './studio';
 
 const HEADS = {
   round:
@@ -8,7 +9,7 @@ const HEADS = {
 };
 const THROAT = 'M-22 26q22 7 44 0L0 58z';
 
-const holes = repeat(49, (index) => {
+const holes = times(49, (index) => {
   const [column, row] = [(index % 7) - 3, Math.floor(index / 7) - 3];
   if (Math.hypot(column, row) > 3.3) return '';
   return `<circle cx="${column * 17}" cy="${row * 17 - 68}" r="4.2" fill="#fff" stroke="#000" stroke-opacity=".3"/>`;
@@ -27,7 +28,7 @@ export function racket(shape: keyof typeof HEADS, face: string, accent: string, 
       <path ${head} fill="url(#sphere)" stroke="${frame}" stroke-width="7"/>
       ${holes}
       <rect x="-14" y="76" width="28" height="80" rx="5" fill="#F7F7F4"/>
-      ${repeat(6, (turn) => `<path d="M-13 ${96 + turn * 11}l26-8" stroke="#C5CBCC" stroke-width="1.5"/>`)}
+      ${times(6, (turn) => `<path d="M-13 ${96 + turn * 11}l26-8" stroke="#C5CBCC" stroke-width="1.5"/>`)}
       <rect x="-14" y="76" width="28" height="80" rx="5" fill="url(#cylinder)"/>
       <path d="M-12 78h24M-13 157h26" stroke="${frame}" stroke-width="9"/>
     </g>`;
@@ -42,18 +43,18 @@ const ball = (x: number, y: number, radius: number, turn: number) => `
   </g>`;
 
 export const tubeOfBalls = `${shadow(160, 338, 90)}${shadow(276, 340, 62)}
-  ${repeat(3, (index) => ball(160, 122 + index * 84, 42, 25 + index * 50))}
+  ${times(3, (index) => ball(160, 122 + index * 84, 42, 25 + index * 50))}
   <rect x="112" y="66" width="96" height="272" rx="12" fill="#fff" fill-opacity=".14" stroke="#fff" stroke-opacity=".5" stroke-width="2"/>
   <path d="M112 226l96-34v62l-96 34z" fill="#E8632B"/><path d="M112 218l96-34v4l-96 34z" fill="#fff"/>
-  ${repeat(3, (index) => `<circle cx="${138 + index * 22}" cy="${248 - index * 8}" r="7" fill="#fff"/>`)}
+  ${times(3, (index) => `<circle cx="${138 + index * 22}" cy="${248 - index * 8}" r="7" fill="#fff"/>`)}
   <rect x="112" y="66" width="96" height="272" rx="12" fill="url(#cylinder)"/>
   <rect x="107" y="54" width="106" height="22" rx="6" fill="#E8632B"/>
   <rect x="107" y="54" width="106" height="22" rx="6" fill="url(#cylinder)"/>
   ${ball(272, 296, 44, -30)}`;
 
 export const boxOfBalls = `${shadow(200, 322, 180)}
-  ${repeat(3, (index) => ball(138 + index * 62, 132, 34, index * 55))}
-  ${repeat(4, (index) => ball(107 + index * 62, 176, 34, 30 + index * 40))}
+  ${times(3, (index) => ball(138 + index * 62, 132, 34, index * 55))}
+  ${times(4, (index) => ball(107 + index * 62, 176, 34, 30 + index * 40))}
   <path d="M64 188h272l-10 122q-1 10-11 10H85q-10 0-11-10z" fill="#14707C"/>
   <path d="M69 250l264-30-3 40-258 30z" fill="#0B4650"/>
   <rect x="58" y="182" width="284" height="20" rx="6" fill="#0B4650"/>
@@ -63,7 +64,7 @@ const roll = (x: number, y: number, colour: string) => `
   <g transform="translate(${x} ${y})">
     <circle cx="10" r="62" fill="${colour}"/><circle cx="10" r="62" opacity=".22"/>
     <circle r="62" fill="${colour}"/>
-    ${repeat(5, (turn) => `<circle r="${26 + turn * 7.4}" fill="none" stroke="#000" stroke-opacity=".14" stroke-width="1.4"/>`)}
+    ${times(5, (turn) => `<circle r="${26 + turn * 7.4}" fill="none" stroke="#000" stroke-opacity=".14" stroke-width="1.4"/>`)}
     <circle r="62" fill="url(#sphere)" opacity=".6"/>
     <circle r="17" fill="#12262B" stroke="#fff" stroke-width="4"/>
   </g>`;

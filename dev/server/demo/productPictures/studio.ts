@@ -12,9 +12,6 @@ const GROUNDS = {
 } as const;
 export type Ground = keyof typeof GROUNDS;
 
-export const repeat = (count: number, draw: (index: number) => string) =>
-  Array.from({ length: count }, (_, index) => draw(index)).join('');
-
 export const shadow = (x: number, y: number, radius: number) =>
   `<ellipse cx="${x}" cy="${y}" rx="${radius}" ry="${radius / 7}" fill="url(#shadow)"/>`;
 
@@ -25,7 +22,7 @@ export const closeUp = (drawing: string, x: number, y: number) =>
 /** Renders a 400-unit drawing as a JPEG. `#sphere` and `#cylinder` shade whatever they cover. */
 export function photograph(drawing: string, ground: Ground): Promise<Buffer> {
   const [centre, edge] = GROUNDS[ground];
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="800" viewBox="0 0 400 400">
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="720" height="720" viewBox="0 0 400 400">
     <radialGradient id="ground" cy=".42" r=".75">
       <stop stop-color="${centre}"/><stop offset="1" stop-color="${edge}"/>
     </radialGradient>

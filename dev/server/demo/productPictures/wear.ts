@@ -1,4 +1,5 @@
-import { repeat, shadow } from './studio';
+import { times } from '../pictures/parts';
+import { shadow } from './studio';
 
 export const shoe = `${shadow(200, 310, 175)}
   <g transform="rotate(7 200 220)">
@@ -9,10 +10,10 @@ export const shoe = `${shadow(200, 310, 175)}
     <g clip-path="url(#leather)">
       <path d="M30 170c44 6 68 36 74 84H30zM300 190c-18 18-22 40-18 66h90v-66z" fill="#2E2069"/>
       <path d="M128 218a19 19 0 0 1 38 0z" fill="#D9F24B"/><path d="M124 226h46" stroke="#fff" stroke-width="4"/>
-      ${repeat(12, (dot) => `<circle cx="${236 + (dot % 4) * 11}" cy="${216 + Math.floor(dot / 4) * 9}" r="1.8" fill="#B9ACF0"/>`)}
+      ${times(12, (dot) => `<circle cx="${236 + (dot % 4) * 11}" cy="${216 + Math.floor(dot / 4) * 9}" r="1.8" fill="#B9ACF0"/>`)}
       <rect x="40" y="110" width="320" height="150" fill="url(#sphere)" opacity=".5"/>
     </g>
-    ${repeat(5, (lace) => `<path d="M${174 + lace * 19} ${140 + lace * 12.5 - lace * lace * 0.4}l-15 17" stroke="#fff" stroke-width="6"/>`)}
+    ${times(5, (lace) => `<path d="M${174 + lace * 19} ${140 + lace * 12.5 - lace * lace * 0.4}l-15 17" stroke="#fff" stroke-width="6"/>`)}
     <path d="M46 268h300c-6 14-22 18-44 18H62q-16 0-16-18z" fill="#E8A35C"/>
     <path d="M44 236c60 8 130 16 200 14 50 0 84-2 110-10 6 22-10 36-48 36H60c-16 0-20-18-16-40z" fill="#fff"/>
     <path d="M60 258c30 4 60 6 96 6" fill="none" stroke="#CFC4F5" stroke-width="4"/>

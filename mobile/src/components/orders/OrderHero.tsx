@@ -37,7 +37,7 @@ export function OrderHero({ order, isBuyer }: { order: Order; isBuyer: boolean }
       <Hero
         label={isBuyer ? 'Time left to pay' : `Time left for ${other} to pay`}
         value={formatTimeToPay(payBy, now)}
-        advice={`If unpaid, it goes back on sale on ${formatDayTime(payBy)}.`}
+        advice={`Reserved until ${formatDayTime(payBy)}`}
       />
     );
   }

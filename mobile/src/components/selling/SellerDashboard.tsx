@@ -1,8 +1,8 @@
 import type { OrderSummary, Selling } from '@bwalo/core/api/orders';
 import type { ProductSummary } from '@bwalo/core/api/products';
-import { formatKwacha } from '@bwalo/core/rules/kwacha';
 import { isOpenOrder, type OrderStatus } from '@bwalo/core/rules/shop';
 import { useState } from 'react';
+import { Total } from '@/components/money/Total';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { ORDER_LOOKS } from '@/components/orders/OrderStatusPill';
 import { useSales } from '@/hooks/api/orders';
@@ -10,10 +10,9 @@ import { useOwnProducts } from '@/hooks/api/products';
 import { FeatureCard } from '@/shared/Card';
 import { ChoiceChips } from '@/shared/Chip';
 import { EmptyState } from '@/shared/EmptyState';
-import { Inline, Stack } from '@/shared/Layout';
+import { Inline } from '@/shared/Layout';
 import { PagedList } from '@/shared/PagedList';
 import type { RemoteList } from '@/shared/remote';
-import { Text } from '@/shared/Text';
 import { ListingCard } from './ListingCard';
 
 type View = OrderStatus | 'listings';
@@ -35,19 +34,6 @@ const WHEN_EMPTY: Record<View, { title: string; text: string }> = {
   },
   cancelled: { title: 'No cancelled orders', text: 'A cancelled order goes back into your stock.' },
 };
-
-function Total({ label, amountMwk }: { label: string; amountMwk: number }) {
-  return (
-    <Stack gap="none">
-      <Text variant="caption" colour="onDark">
-        {label}
-      </Text>
-      <Text variant="title" colour="onDark">
-        {formatKwacha(amountMwk)}
-      </Text>
-    </Stack>
-  );
-}
 
 interface Props {
   selling: Selling;

@@ -1,9 +1,9 @@
 import { CITY_CENTRES } from '@bwalo/core/rules/cities';
-import { useMe } from '@/hooks/api/me';
 import { useSelling } from '@/hooks/api/orders';
 import { useCreateListing, useEditListing } from '@/hooks/api/products';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { usePhotoDrafts } from '@/hooks/usePhotoDrafts';
+import { useSearchCity } from '@/hooks/useSearchCity';
 import { useZodForm } from '@/hooks/useZodForm';
 import type { ScreenProps } from '@/navigation/screens';
 import type { ApiError } from '@/services/http';
@@ -18,7 +18,7 @@ import {
 
 export function useListingForm({ route, navigation }: ScreenProps<'ListingForm'>) {
   const editing = route.params?.editing;
-  const cityCentre = CITY_CENTRES[useMe().city ?? 'Lilongwe'];
+  const cityCentre = CITY_CENTRES[useSearchCity()];
   const pickup = useSelling({}).data?.lastPickup ?? { ...cityCentre, note: '' };
   const form = useZodForm(listingFormSchema, editing ? draftOf(editing) : newDraft(pickup));
   const savedUrls = editing?.photoUrls ?? [];

@@ -1,11 +1,12 @@
+import type { City } from '@bwalo/core/rules/cities';
 import type { Category } from '@bwalo/core/rules/shop';
 import { useState } from 'react';
 import { OpenOrderRow } from '@/components/orders/OpenOrderRow';
 import { CATEGORY_LOOKS, CATEGORY_OPTIONS } from '@/components/shop/categories';
 import { ProductCard } from '@/components/shop/ProductCard';
-import { useMe } from '@/hooks/api/me';
 import { useOrders } from '@/hooks/api/orders';
 import { useProducts } from '@/hooks/api/products';
+import { useSearchCity } from '@/hooks/useSearchCity';
 import type { ScreenProps } from '@/navigation/screens';
 import { Button } from '@/shared/Button';
 import { Chip, ChipRow } from '@/shared/Chip';
@@ -14,15 +15,12 @@ import { EmptyState } from '@/shared/EmptyState';
 import { OptionSheet } from '@/shared/MenuSheet';
 import { PagedList } from '@/shared/PagedList';
 import { StackScreen } from '@/shared/StackScreen';
-import { useAppSelector } from '@/store';
 
 const ANYWHERE = { value: undefined, label: 'All of Malawi' };
 const ANYTHING = { value: undefined, label: 'All' };
 
 export function ShopScreen({ navigation }: ScreenProps<'Shop'>) {
-  const me = useMe();
-  const locatedCity = useAppSelector((state) => state.city.located);
-  const [city, setCity] = useState(locatedCity ?? me.city ?? undefined);
+  const [city, setCity] = useState<City | undefined>(useSearchCity());
   const [category, setCategory] = useState<Category>();
   const [isPickingCity, setPickingCity] = useState(false);
   const openOrders = useOrders({ only: 'open' });

@@ -6,7 +6,7 @@ import { isoTime, selectRow, selectRows } from '../../db/query';
 import type { PlayerCtx } from '../../runtime/context';
 import { Refusal } from '../../runtime/refusal';
 import { photoUrlsSql } from '../media/files';
-import { blockBetween } from '../players/directory';
+import { blockedWith } from '../players/directory';
 
 export const notForSale = () => new Refusal('not_found', 'This is no longer for sale.');
 
@@ -17,7 +17,7 @@ const summaryColumns = (ctx: PlayerCtx) => sql`
 
 const isShownTo = ({ me }: PlayerCtx) => sql`
   (SELECT suspended_at IS NULL FROM users WHERE id = p.seller_id)
-  AND NOT ${blockBetween(sql`p.seller_id`, me.id)}`;
+  AND p.seller_id <> ALL(${blockedWith(me.id)})`;
 
 async function pageOfProducts(ctx: PlayerCtx, condition: Sql, { cursor, limit }: PageQuery) {
   const before = readCursor(cursor, timeCursor);
