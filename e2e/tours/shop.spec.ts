@@ -12,7 +12,7 @@ tour('buying', async ({ demo, openApp }) => {
   await capture(page, 'shop-cities');
   await button(page, 'All of Malawi').click();
   await button(page, /^Carbon round racket/).click();
-  await capture(page, 'product', { height: 1150 });
+  await capture(page, 'product', { height: 1200 });
   await button(page, 'Listing options').click();
   await capture(page, 'product-menu');
   await button(page, 'Report listing').click();

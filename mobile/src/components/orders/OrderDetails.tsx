@@ -2,7 +2,7 @@ import type { Order } from '@bwalo/core/api/orders';
 import { formatKwacha } from '@bwalo/core/rules/kwacha';
 import { formatPhone } from '@bwalo/core/rules/phone';
 import { isOpenOrder } from '@bwalo/core/rules/shop';
-import { firstName } from '@bwalo/core/rules/text';
+import { DELETED_PLAYER_NAME, firstName } from '@bwalo/core/rules/text';
 import { Linking } from 'react-native';
 import { CollectionPoint } from '@/components/shop/CollectionPoint';
 import { useOpenLink } from '@/navigation/useOpenLink';
@@ -29,6 +29,7 @@ const call = (phone: string) =>
 function OtherParty({ order, isBuyer }: Props) {
   const open = useOpenLink();
   const { otherName, otherPhone } = order;
+  const openProfile = () => open({ type: 'player', id: isBuyer ? order.sellerId : order.buyerId });
   const number = otherPhone
     ? formatPhone(otherPhone)
     : order.status === 'reserved' && 'number shown once paid';
@@ -38,7 +39,7 @@ function OtherParty({ order, isBuyer }: Props) {
         title={otherName}
         detail={[isBuyer ? 'Seller' : 'Buyer', number].filter(Boolean).join(' · ')}
         leading={<Avatar name={otherName} />}
-        onPress={() => open({ type: 'player', id: isBuyer ? order.sellerId : order.buyerId })}
+        onPress={otherName === DELETED_PLAYER_NAME ? undefined : openProfile}
         action={
           !!otherPhone && (
             <IconButton
