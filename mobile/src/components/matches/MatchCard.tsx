@@ -65,6 +65,7 @@ export const MatchCard = memo(function MatchCard({ match }: { match: MatchSummar
             {match.status === 'cancelled' && (
               <Pill tone="neutral" icon="cancel" label="Cancelled" />
             )}
+            {match.status === 'played' && <Pill icon="scoreboard-outline" label="No score" />}
             {spots > 0 && <Pill label={`${plural(spots, 'spot')} left`} />}
             {match.costMwk === 0 && <Pill label={match.tournamentId ? 'Tournament' : 'Free'} />}
             <Inline justify="flex-end" style={{ flexGrow: 1, minWidth: 150 }}>

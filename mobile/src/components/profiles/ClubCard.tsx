@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { FollowButton } from '@/components/players/FollowButton';
 import { IconDisc } from '@/shared/Icon';
 import { Text } from '@/shared/Text';
-import { CLUB_ICON } from './ClubRow';
 import { IdentityCard, PORTRAIT_SIZE } from './IdentityCard';
 import { Stats } from './Stats';
 
@@ -13,7 +12,7 @@ export function ClubCard({ club }: { club: ClubPage }) {
   const open = (list: 'ClubPlayers' | 'Followers') => () => navigation.navigate(list, { id, name });
   return (
     <IdentityCard
-      portrait={<IconDisc name={CLUB_ICON} size={PORTRAIT_SIZE} />}
+      portrait={<IconDisc name="map-marker-outline" size={PORTRAIT_SIZE} />}
       name={name}
       detail={club.bookable ? 'Takes bookings in Bwalo' : 'Book with the club itself'}
       action={<FollowButton prominent type="club" target={club} />}

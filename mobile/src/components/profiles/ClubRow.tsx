@@ -4,8 +4,6 @@ import { useOpenLink } from '@/navigation/useOpenLink';
 import { IconDisc } from '@/shared/Icon';
 import { Row } from '@/shared/Row';
 
-export const CLUB_ICON = 'stadium-variant';
-
 interface Props {
   club: Pick<FollowEntry, 'id' | 'name' | 'city'>;
   action?: ReactNode;
@@ -17,7 +15,7 @@ export function ClubRow({ club: { id, name, city }, action }: Props) {
     <Row
       title={name}
       detail={`Club · ${city}`}
-      leading={<IconDisc name={CLUB_ICON} />}
+      leading={<IconDisc name="map-marker-outline" />}
       action={action}
       chevron={!action}
       onPress={() => open({ type: 'club', id })}

@@ -5,6 +5,7 @@ import { Inline, Stack } from '@/shared/Layout';
 import { Text } from '@/shared/Text';
 
 export const PORTRAIT_SIZE = 60;
+const LONG_NAME = 22;
 
 interface Props {
   portrait: ReactNode;
@@ -22,7 +23,11 @@ export function IdentityCard({ portrait, name, detail, action, children }: Props
       <Inline gap="md">
         {portrait}
         <Stack gap="none" grow>
-          <Text variant="title" role="heading" aria-level={2}>
+          <Text
+            variant={name.length > LONG_NAME ? 'heading' : 'title'}
+            role="heading"
+            aria-level={2}
+          >
             {name}
           </Text>
           <Text variant="caption">{detail}</Text>

@@ -11,7 +11,7 @@ import { Inline, Stack } from '@/shared/Layout';
 import { Text } from '@/shared/Text';
 import { Touchable } from '@/shared/Touchable';
 import { ChangeText } from './ChangeText';
-import { playerIn, shortNameOf } from './teams';
+import { playersInOrder, shortNameOf } from './teams';
 import { summariseOdds } from './why';
 import { WhySheet } from './WhySheet';
 
@@ -20,11 +20,10 @@ export function RatingChanges({ match }: { match: MatchSummary }) {
   const me = useMe();
   const { data, error, refresh } = useMatchRatings({ id: match.id });
   const [explainedId, setExplainedId] = useState<string>();
-  const changes = (data?.items ?? []).flatMap((change) => {
-    const player = playerIn(match, change.userId);
-    return player
-      ? { ...change, name: shortNameOf(player, me.id), isMine: player.userId === me.id }
-      : [];
+  const changes = playersInOrder(match, me.id).flatMap((player) => {
+    const change = data?.items.find(({ userId }) => userId === player.userId);
+    const isMine = player.userId === me.id;
+    return change ? { ...change, name: shortNameOf(player, me.id), isMine } : [];
   });
   const featured = changes.find(({ isMine }) => isMine) ?? changes[0];
   const explained = changes.find(({ userId }) => userId === explainedId);

@@ -15,7 +15,7 @@ function whoseTurn(match: ScoredMatch, myId: string): string {
   const author = playerIn(match, match.score.enteredBy);
   const opponents = match.players.filter(({ team, rating }) => team !== author?.team && rating);
   const next = opponents.some(({ userId }) => userId === myId)
-    ? 'Confirm it and it counts towards your levels.'
+    ? "Once you confirm, it moves everyone's level."
     : `It counts once ${opponents.map((one) => shortNameOf(one, myId)).join(' or ')} confirms.`;
   return `${author ? shortNameOf(author, myId) : 'A player'} entered this. ${next}`;
 }

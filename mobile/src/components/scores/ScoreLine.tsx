@@ -4,21 +4,24 @@ import { useNow } from '@/hooks/useNow';
 import { Inline } from '@/shared/Layout';
 import { Pill, type PillProps } from '@/shared/Pill';
 import { Text } from '@/shared/Text';
-import { type ScoredMatch, scorePill } from './scoreStatus';
+import { type ScoredMatch, scorePill, stageOf } from './scoreStatus';
 import { playerIn } from './teams';
 
 const WON: PillProps = { label: 'Won', tone: 'good', icon: 'trophy-outline' };
 const LOST: PillProps = { label: 'Lost', tone: 'neutral', icon: 'close' };
+const WAITING: PillProps = { label: 'To confirm', tone: 'waiting', icon: 'clock-outline' };
 
 /** The score on a match's card, from the viewer's side. */
 export function ScoreLine({ match }: { match: ScoredMatch }) {
   const now = useNow();
   const team = playerIn(match, useMe().id)?.team;
   const outcome = team && (team === winnerOf(match.score.sets) ? WON : LOST);
+  const stage = stageOf(match, now);
+  const status = stage === 'waiting' ? WAITING : scorePill(match, now);
   return (
     <Inline justify="space-between">
       <Text variant="heading">{formatSets(match.score.sets, team)}</Text>
-      <Pill {...((match.status === 'confirmed' && outcome) || scorePill(match, now))} />
+      <Pill {...((stage === 'confirmed' && outcome) || status)} />
     </Inline>
   );
 }

@@ -99,8 +99,13 @@ export function ScoreboardField({ teamNames, firstTeam = 'A', value, onChange, e
           </Inline>
         ))}
       </Card>
-      <FieldError message={error} />
       <GamesPad onPick={fill} />
+      <FieldError message={error} />
+      {!error && !winner && (
+        <Text variant="caption" centred>
+          Tap the games that each team won. A match tie-break counts as a set.
+        </Text>
+      )}
       {winner && (
         <Note
           icon="trophy-outline"

@@ -9,12 +9,19 @@ export const playerIn = (match: MatchSummary, id: string) =>
 export const shortNameOf = ({ userId, name }: MatchPlayer, myId: string) =>
   userId === myId ? 'You' : firstName(name);
 
-/** "You & Kondwani", with the viewer named first. */
+/** The viewer, their partner, then the other team. For someone who isn't playing, team A first. */
+export function playersInOrder(match: MatchSummary, myId: string): MatchPlayer[] {
+  const firstTeam = playerIn(match, myId)?.team ?? 'A';
+  const nearness = ({ userId, team }: MatchPlayer) =>
+    Number(team === firstTeam) + Number(userId === myId);
+  return [...match.players].sort((a, b) => nearness(b) - nearness(a));
+}
+
+/** "You & Kondwani". */
 export function teamNamesOf(match: MatchSummary, myId: string): Record<Team, string> {
   const nameOf = (side: Team) =>
-    match.players
+    playersInOrder(match, myId)
       .filter(({ team }) => team === side)
-      .sort((a, b) => Number(b.userId === myId) - Number(a.userId === myId))
       .map((player) => shortNameOf(player, myId))
       .join(' & ');
   return { A: nameOf('A'), B: nameOf('B') };

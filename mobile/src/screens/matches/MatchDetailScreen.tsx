@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { BookingNote } from '@/components/booking/BookingNote';
+import { SeatOffer } from '@/components/find/OpenSeats';
 import { Court } from '@/components/matches/Court';
 import { GuestInvitation } from '@/components/matches/GuestInvitation';
 import { MatchFooter } from '@/components/matches/MatchFooter';
@@ -67,6 +68,7 @@ export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>) {
         ) : (
           <>
             {!!summary?.shares.length && <MoneySummary match={summary} />}
+            {summary && <SeatOffer match={summary} />}
             <NotLoaded remote={remote} />
           </>
         )}

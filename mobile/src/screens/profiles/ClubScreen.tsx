@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { PostsBy } from '@/components/feed/PostsBy';
 import { ClubCard } from '@/components/profiles/ClubCard';
 import { FollowRow } from '@/components/profiles/FollowRow';
+import { ClubTournaments } from '@/components/tournaments/ClubTournaments';
 import { useMe } from '@/hooks/api/me';
 import { useClubPage } from '@/hooks/api/profiles';
 import type { ScreenProps } from '@/navigation/screens';
@@ -47,8 +48,9 @@ function ClubSections({ club }: { club: ClubPage }) {
       {pin ? (
         <MapCard pin={pin} title={`${name}, ${city}`} />
       ) : (
-        <Note icon="map-marker-outline" text={`In ${city}. The club hasn't set its pin yet.`} />
+        <Note icon="map-outline" text={`In ${city}. The club hasn't set its pin yet.`} />
       )}
+      <ClubTournaments clubId={id} />
       {topPlayers.length > 0 && (
         <Section
           title="Top players"

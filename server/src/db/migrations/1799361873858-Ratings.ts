@@ -48,6 +48,7 @@ export class Ratings1799361873858 implements MigrationInterface {
         CONSTRAINT "PK_05d0fa81e5f425771f2aa4303fa" PRIMARY KEY ("id"));
       CREATE INDEX "IDX_eceb3b88960996251dadd54ec2" ON "rating_events"  ("match_id");
       CREATE UNIQUE INDEX "IDX_0f17ff4f240d40b89456dd7330" ON "rating_events"  ("user_id", "number");
+      CREATE INDEX "IDX_03934bca2709003c5f08fd436d" ON "users"  ("city", "id");
       CREATE INDEX "IDX_dadd199104b98829798fb82cae" ON "users"  ("id") WHERE suspended_at IS NOT NULL;
       CREATE INDEX "IDX_db32b75c83507d5a2b488ad711" ON "users"  ("club_id", "rating", "id") WHERE city IS NOT NULL AND suspended_at IS NULL;
       CREATE INDEX "IDX_86b99ba77aae3bd4119c5a9a82" ON "users"  ("city", "rating", "rating_matches", "id", "gender", "birth_year") WHERE rating_matches >= 5 AND city IS NOT NULL AND suspended_at IS NULL;
@@ -66,6 +67,7 @@ export class Ratings1799361873858 implements MigrationInterface {
       DROP INDEX "public"."IDX_73bbe4ff7835057c188e3d32e1";
       DROP INDEX "public"."IDX_86b99ba77aae3bd4119c5a9a82";
       DROP INDEX "public"."IDX_db32b75c83507d5a2b488ad711";
+      DROP INDEX "public"."IDX_03934bca2709003c5f08fd436d";
       DROP INDEX "public"."IDX_dadd199104b98829798fb82cae";
       DROP INDEX "public"."IDX_0f17ff4f240d40b89456dd7330";
       DROP INDEX "public"."IDX_eceb3b88960996251dadd54ec2";

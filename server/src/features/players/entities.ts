@@ -11,6 +11,7 @@ export const IS_RANKED = `rating_matches >= ${MATCHES_TO_BE_RANKED} AND city IS 
 @Entity('users')
 @Index('users_by_name_trigram', { synchronize: false })
 @Index(['searchName', 'id'])
+@Index(['city', 'id'])
 @Index(['rating', 'ratingMatches', 'id', 'gender', 'birthYear'], { where: IS_RANKED })
 @Index(['city', 'rating', 'ratingMatches', 'id', 'gender', 'birthYear'], { where: IS_RANKED })
 @Index(['clubId', 'rating', 'id'], { where: 'city IS NOT NULL AND suspended_at IS NULL' })

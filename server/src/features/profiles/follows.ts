@@ -6,7 +6,7 @@ import type { PlayerCtx, PlayerTx } from '../../runtime/context';
 import { refreshPlayers } from '../../runtime/live';
 import { Activity } from '../activity/Activity';
 import { notify } from '../activity/notify';
-import { blockBetween } from '../players/directory';
+import { blockedWith } from '../players/directory';
 
 /** Which column of `follows` is the player or club in question, and which is listed. */
 const ENDS = {
@@ -32,7 +32,7 @@ export const listFollows = (direction: Direction) => async (ctx: PlayerCtx, page
     ctx,
     sql`SELECT listed.*, named.*, ${isFollowedBy(ctx.me.id, sql`listed.id`)} AS "isFollowed" FROM (
           SELECT ${other} AS id, f.created_at AS since FROM ${followsOf(direction, page.id)}
-            AND NOT ${blockBetween(other, ctx.me.id)}
+            AND ${other} <> ALL(${blockedWith(ctx.me.id)})
             ${last ? sql`AND (f.created_at, ${other}) < (${last[0]}, ${last[1]})` : empty}
           ORDER BY since DESC, id DESC LIMIT ${page.limit + 1}
         ) listed, LATERAL (
