@@ -3,7 +3,7 @@ import { dayOf, type Instant } from './time';
 export const MATCHES_TO_BE_RANKED = 5;
 
 export const AGE_BANDS = ['under18', '18-34', '35-49', '50+'] as const;
-export type AgeBand = (typeof AGE_BANDS)[number];
+type AgeBand = (typeof AGE_BANDS)[number];
 
 const AGES: Record<AgeBand, [youngest: number, oldest: number]> = {
   under18: [0, 17],

@@ -7,7 +7,7 @@ export const SETTLING_MATCHES = 10;
 export const SETTLING_K = 0.25;
 const SETTLED_K = 0.1;
 
-export interface RatedPlayer {
+interface RatedPlayer {
   team: Team;
   rating: number;
   ratingMatches: number;

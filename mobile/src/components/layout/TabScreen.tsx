@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChatsButton } from '@/components/chat/ChatsButton';
 import { ShopButton } from '@/components/shop/ShopButton';
@@ -10,6 +10,7 @@ import { colours, space, TOUCH_TARGET } from '@/constants/theme';
 import { useAttention } from '@/hooks/api/activity';
 import { useMe } from '@/hooks/api/me';
 import { useOwnProfile } from '@/hooks/api/profiles';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { Avatar } from '@/shared/Avatar';
 import { IconButton } from '@/shared/IconButton';
 import { Inline, Stack } from '@/shared/Layout';
@@ -28,7 +29,7 @@ export function TabScreen({ title, subtitle, children }: Props) {
   const navigation = useNavigation();
   const me = useMe();
   const unread = useAttention({}).data?.unread;
-  const isNarrow = useWindowDimensions().width < 360;
+  const isNarrow = useIsNarrow();
   const insets = useSafeAreaInsets();
   // Fetched ahead, so that the avatar opens a profile even offline.
   useOwnProfile({ id: me.id });

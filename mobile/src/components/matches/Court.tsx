@@ -7,6 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 import { shortNameOf } from '@/components/scores/teams';
 import { colours, radius, space, TOUCH_TARGET } from '@/constants/theme';
 import { useMe } from '@/hooks/api/me';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useOpenLink } from '@/navigation/useOpenLink';
 import { Avatar } from '@/shared/Avatar';
 import { Stack } from '@/shared/Layout';
@@ -16,9 +17,10 @@ import { Touchable } from '@/shared/Touchable';
 function PlayerTag({ player }: { player: MatchPlayer | undefined }) {
   const me = useMe();
   const open = useOpenLink();
+  const avatarSize = useIsNarrow() ? 28 : 36;
   const content = (
     <>
-      <Avatar name={player?.name ?? null} size={36} ringed />
+      <Avatar name={player?.name ?? null} size={avatarSize} ringed />
       <Stack gap="none" grow>
         <Text variant="strong" colour="onDark" lines={1}>
           {player ? shortNameOf(player, me.id) : 'Free seat'}
@@ -43,6 +45,7 @@ function PlayerTag({ player }: { player: MatchPlayer | undefined }) {
 
 /** The players on a court seen from above, a team each side of the net. */
 export function Court({ match }: { match: MatchSummary }) {
+  const half = [styles.half, useIsNarrow() && styles.tight];
   return (
     <View style={styles.court}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -64,7 +67,7 @@ export function Court({ match }: { match: MatchSummary }) {
       {TEAMS.map((side) => {
         const [first, second] = match.players.filter(({ team }) => team === side);
         return (
-          <View key={side} role="group" aria-label={`Team ${side}`} style={styles.half}>
+          <View key={side} role="group" aria-label={`Team ${side}`} style={half}>
             <PlayerTag player={first} />
             <PlayerTag player={second} />
           </View>
@@ -88,6 +91,7 @@ const styles = StyleSheet.create({
     paddingVertical: 20,
     paddingHorizontal: space.sm,
   },
+  tight: { gap: space.md, paddingVertical: 14, paddingHorizontal: space.xs },
   tag: {
     width: '100%',
     maxWidth: 140,

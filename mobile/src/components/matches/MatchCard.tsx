@@ -3,7 +3,6 @@ import { formatKwacha } from '@bwalo/core/rules/kwacha';
 import { spotsLeft } from '@bwalo/core/rules/openSeats';
 import { isUnpaid } from '@bwalo/core/rules/shares';
 import { plural } from '@bwalo/core/rules/text';
-import { formatInMalawi, formatTimeSpan } from '@bwalo/core/rules/time';
 import { memo } from 'react';
 import { ShareStatusPill } from '@/components/money/ShareStatusPill';
 import { ScoreLine } from '@/components/scores/ScoreLine';
@@ -53,12 +52,11 @@ function MoneyLine({ match }: { match: MatchSummary }) {
 export const MatchCard = memo(function MatchCard({ match }: { match: MatchSummary }) {
   const open = useOpenLink();
   const spots = spotsLeft(match);
-  const hasMoreToSay = !match.score || match.costMwk > 0 || !!match.tournamentId;
-  const when = `${formatInMalawi(match.start, 'd MMM')} · ${formatTimeSpan(match.start, match.durationMin)}`;
+  const hasMoreToSay = !match.score || match.costMwk > 0;
   return (
     <Touchable onPress={() => open({ type: 'match', id: match.id })}>
       <Card>
-        <MatchHeadline match={match} detail={when} />
+        <MatchHeadline match={match} />
         {hasScore(match) && <ScoreLine match={match} />}
         {hasMoreToSay && (
           <Inline wrap>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { Card } from '@/shared/Card';
 import { Inline, Stack } from '@/shared/Layout';
 import { Text } from '@/shared/Text';
@@ -17,7 +17,7 @@ interface Props {
 
 /** The head of a profile or a club's page. On a narrow phone its button takes a line of its own. */
 export function IdentityCard({ portrait, name, detail, action, children }: Props) {
-  const isNarrow = useWindowDimensions().width < 360;
+  const isNarrow = useIsNarrow();
   return (
     <Card>
       <Inline gap="md">

@@ -1,4 +1,5 @@
 import { formatSets, winnerOf } from '@bwalo/core/rules/score';
+import { StyleSheet } from 'react-native';
 import { useMe } from '@/hooks/api/me';
 import { useNow } from '@/hooks/useNow';
 import { Inline } from '@/shared/Layout';
@@ -19,9 +20,14 @@ export function ScoreLine({ match }: { match: ScoredMatch }) {
   const stage = stageOf(match, now);
   const status = stage === 'waiting' ? WAITING : scorePill(match, now);
   return (
-    <Inline justify="space-between">
-      <Text variant="heading">{formatSets(match.score.sets, team)}</Text>
+    <Inline wrap>
+      <Text variant="heading" style={styles.sets}>
+        {formatSets(match.score.sets, team)}
+      </Text>
+      {!!match.tournamentId && <Pill label="Tournament" />}
       <Pill {...((stage === 'confirmed' && outcome) || status)} />
     </Inline>
   );
 }
+
+const styles = StyleSheet.create({ sets: { flexGrow: 1 } });
