@@ -49,7 +49,7 @@ const groupSummary = groupBasics.extend({
 });
 export type GroupSummary = z.infer<typeof groupSummary>;
 
-export const group = groupBasics.extend({
+const group = groupBasics.extend({
   ownerId: id,
   /** The owner first, then by name. */
   members: z.array(player),

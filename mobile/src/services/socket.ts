@@ -44,7 +44,8 @@ export function createLive(http: Http) {
     const byRest = () => http.send({ ...write, idempotencyKey: undefined });
     if (!socket.connected) return byRest();
     const input = write.input as { groupId: string };
-    return socket.timeout(ACK_PATIENCE).emitWithAck(event, input).catch(byRest);
+    const ack = socket.timeout(ACK_PATIENCE).emitWithAck(event, input) as Promise<Answer>;
+    return ack.catch(byRest);
   }
 
   return {

@@ -29,8 +29,8 @@ export function AddPlayersSheet({ members, onAdd, onClose, ...state }: Props) {
         // Each pick empties the search field, ready for the next name.
         key={picked.length}
         excludeIds={[...members, ...picked].map(({ id }) => id)}
-        onPick={(player) => setPicked([...picked, player])}
-        extra={() => <PickedPlayers players={picked} onChange={setPicked} />}
+        onPick={(player) => setPicked([player, ...picked])}
+        extra={() => <PickedPlayers scrolls players={picked} onChange={setPicked} />}
       />
     </Sheet>
   );

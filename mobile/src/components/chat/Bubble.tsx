@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   teal: { backgroundColor: colours.primary },
   pointsLeft: { borderTopLeftRadius: space.xs },
   pointsRight: { borderTopRightRadius: space.xs },
-  fitted: { maxWidth: '80%' },
+  fitted: { maxWidth: '84%' },
   framed: { width: '72%' },
   wide: { flex: 1, maxWidth: 340 },
   name: { paddingHorizontal: space.sm, paddingTop: space.xs, paddingBottom: 2 },

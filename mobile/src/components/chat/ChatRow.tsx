@@ -2,6 +2,7 @@ import type { GroupSummary } from '@bwalo/core/api/chat';
 import { firstName } from '@bwalo/core/rules/text';
 import { describeMessage } from '@bwalo/core/rules/thread';
 import { dayOf, timeOf } from '@bwalo/core/rules/time';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Colour, colours, radius, space } from '@/constants/theme';
 import { useMe } from '@/hooks/api/me';
@@ -11,7 +12,8 @@ import { Icon, type IconName } from '@/shared/Icon';
 import { Inline, Stack } from '@/shared/Layout';
 import { Text } from '@/shared/Text';
 import { Touchable } from '@/shared/Touchable';
-import { useAppSelector } from '@/store';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { fetchMissed } from '@/store/fetchMessages';
 import { dayHeading } from './threadRows';
 import { useUnsent } from './useUnsent';
 
@@ -38,10 +40,18 @@ function usePreview({ id, lastMessage: last, unread }: GroupSummary): Preview {
 }
 
 export function ChatRow({ group, now }: { group: GroupSummary; now: number }) {
-  const { id, name, activeAt, unread } = group;
+  const { id, name, activeAt, unread, head } = group;
+  const dispatch = useAppDispatch();
   const open = useOpenLink();
   const { text, icon, colour = unread > 0 ? 'text' : 'muted' } = usePreview(group);
   const when = dayOf(activeAt) === dayOf(now) ? timeOf(activeAt) : dayHeading(activeAt, now);
+
+  // An unread chat is about to be opened, and then opens at once, even if the signal has gone.
+  const hasUnread = unread > 0;
+  useEffect(() => {
+    if (hasUnread) void dispatch(fetchMissed(id, head));
+  }, [dispatch, id, head, hasUnread]);
+
   return (
     <Touchable
       aria-label={[name, unread > 0 && `${unread} unread`, text, when].filter(Boolean).join(', ')}

@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { DraftPhotos } from '@/components/photos/DraftPhotos';
 import { colours, radius, space, tones, TOUCH_TARGET } from '@/constants/theme';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { usePhotoDrafts } from '@/hooks/usePhotoDrafts';
 import type { OpenGroup } from '@/hooks/useThread';
+import { Button } from '@/shared/Button';
 import { FieldError } from '@/shared/FieldFrame';
 import { Icon } from '@/shared/Icon';
 import { IconButton } from '@/shared/IconButton';
@@ -18,7 +20,6 @@ import { MatchChooserSheet } from './MatchChooserSheet';
 import { MessageInput } from './MessageInput';
 import { useDraftText } from './useDraftText';
 import { useUnsent } from './useUnsent';
-import { Button } from '@/shared/Button';
 
 interface Props {
   group: OpenGroup;
@@ -35,6 +36,7 @@ export function Composer({ group, replaces, onEditEnd }: Props) {
   const photos = usePhotoDrafts({ initial: editedPhoto ? [editedPhoto] : [] });
   const [sheet, setSheet] = useState<'attach' | 'match'>();
   const closeSheet = () => setSheet(undefined);
+  useDiscardGuard(photos.urls.length > 0);
 
   const typed = chatRoutes.send.input.shape.text.safeParse(text);
   const canSend =
@@ -87,8 +89,16 @@ export function Composer({ group, replaces, onEditEnd }: Props) {
         <MenuSheet
           title="Attach"
           items={[
-            { icon: 'image-outline', label: 'Choose photos', onPress: () => photos.add('library') },
-            { icon: 'camera-outline', label: 'Take a photo', onPress: () => photos.add('camera') },
+            photos.room > 0 && {
+              icon: 'image-outline',
+              label: 'Choose photos',
+              onPress: () => photos.add('library'),
+            },
+            photos.room > 0 && {
+              icon: 'camera-outline',
+              label: 'Take a photo',
+              onPress: () => photos.add('camera'),
+            },
             { icon: 'tennis-ball', label: 'Share a match', onPress: () => setSheet('match') },
           ]}
           onClose={closeSheet}

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { colours, radius, shadows, space } from '@/constants/theme';
 import { useMe } from '@/hooks/api/me';
@@ -32,19 +32,21 @@ export function MessageList({ group, onEdit }: Props) {
   const [menuId, setMenuId] = useState<string>();
   /** The newest message's time when the player scrolled away from it. */
   const [leftAt, setLeftAt] = useState<string>();
-  const [unreadIds, setUnreadIds] = useState<string[]>();
+  /** The newest message's time when the chat was opened. A reply clears the unread line. */
+  const [unreadUpTo, setUnreadUpTo] = useState<string>();
 
-  const { data: messages, isCaughtUp } = thread;
+  const { data: messages, isCaughtUp, hasMore: hasOlder } = thread;
+  const justSent = unsent.at(-1)?.idempotencyKey;
+  if (unreadUpTo === undefined && isCaughtUp) setUnreadUpTo(messages?.[0]?.sentAt ?? '');
+  if (unreadUpTo && justSent) setUnreadUpTo('');
+
   const receivedAfter = (time: string) =>
     messages?.filter((one) => one.sentAt > time && one.senderId !== me.id && !one.deletedAt) ?? [];
-  if (!unreadIds && isCaughtUp) setUnreadIds(receivedAfter(thread.wasReadAt).map(({ id }) => id));
-
-  const rows = useMemo(
-    () => threadRows(messages ?? [], unsent, { me, now, unreadIds: unreadIds ?? [] }),
-    [messages, unsent, me, now, unreadIds],
+  const unread = receivedAfter(thread.wasReadAt).filter(
+    ({ sentAt }) => sentAt <= (unreadUpTo ?? ''),
   );
+  const rows = threadRows(messages ?? [], unsent, { me, now, unread, hasOlder });
 
-  const justSent = unsent.at(-1)?.idempotencyKey;
   useEffect(() => {
     if (justSent) list.current?.scrollToOffset({ offset: 0 });
   }, [justSent]);

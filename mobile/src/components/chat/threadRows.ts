@@ -21,8 +21,9 @@ export const dayHeading = (instant: Instant, now: Instant) =>
 interface Scene {
   me: { id: string; name: string };
   now: number;
-  /** Newest first. */
-  unreadIds: string[];
+  /** Those that were unread when the chat was opened, newest first. */
+  unread: Message[];
+  hasOlder?: boolean;
 }
 
 const asMessage = ({ input, idempotencyKey }: Unsent, { me, now }: Scene): Message => ({
@@ -49,13 +50,14 @@ export function threadRows(messages: Message[], queued: Unsent[], scene: Scene):
     const { id, senderId, sentAt } = row.message;
     const before = all[index + 1]?.message;
     const startsDay = !before || dayOf(before.sentAt) < dayOf(sentAt);
-    const startsUnread = id === scene.unreadIds.at(-1);
+    // More may be unread on a page that hasn't been fetched yet.
+    const startsUnread = id === scene.unread.at(-1)?.id && (!!before || !scene.hasOlder);
     return {
       ...row,
       isMine: senderId === scene.me.id,
       startsRun: startsDay || startsUnread || before.senderId !== senderId,
       day: startsDay ? dayHeading(sentAt, Math.max(scene.now, Date.parse(sentAt))) : undefined,
-      unreadCount: startsUnread ? scene.unreadIds.length : undefined,
+      unreadCount: startsUnread ? scene.unread.length : undefined,
     };
   });
 }

@@ -66,6 +66,16 @@ describe('groups', () => {
     expect(await statusesOf(photoUrl)).toEqual([404, 404]);
   });
 
+  test("someone who keeps leaving can't be added back more than 10 times a day", async () => {
+    const { id, players } = await newGroup();
+    const addBack = async () => {
+      await players[1].call(chatRoutes.leave, { id });
+      await players[0].call(chatRoutes.addMembers, { id, memberIds: [players[1].id] });
+    };
+    for (let count = 1; count < 10; count++) await addBack();
+    await refused(addBack(), 429, /same player 10 times/);
+  });
+
   test('the list pages by latest message, and a player starts 20 groups a day', async () => {
     const player = await server.newPlayer();
     const start = (name) => player.call(chatRoutes.create, { name });

@@ -3,12 +3,12 @@ import { Chat1799361848613 } from '../../db/migrations/1799361848613-Chat';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
 import { deletingAccount } from '../players/hooks';
-import { forgetPlayer } from './forgetPlayer';
-import { serveChatEvents } from './socketEvents';
 import { Group, GroupMember, Message } from './entities';
+import { forgetPlayer } from './forgetPlayer';
 import { createGroup, leaveGroup, renameGroup } from './groups';
 import { addMembers, removeMember } from './members';
 import { deleteMessage, markRead, sendMessage } from './messages';
+import { serveChatEvents } from './socketEvents';
 import { getGroup, getMatchCard, listGroups, listMessages } from './views';
 
 export const chat: Feature = {

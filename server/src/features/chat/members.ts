@@ -1,8 +1,9 @@
 import { type chatRoutes, MAX_GROUP_SIZE } from '@bwalo/core/api/chat';
 import type { Input } from '@bwalo/core/api/route';
 import { DAY, later } from '@bwalo/core/rules/time';
-import { In, MoreThan } from 'typeorm';
-import { insertRows } from '../../db/query';
+import sql from 'sql-template-tag';
+import { In } from 'typeorm';
+import { insertRows, selectRow } from '../../db/query';
 import type { PlayerTx } from '../../runtime/context';
 import { refreshPlayers } from '../../runtime/live';
 import { badField, conflict, forbidden, limitReached } from '../../runtime/refusal';
@@ -13,14 +14,31 @@ import { type LockedGroup, lockGroup } from './lockGroup';
 import { getGroup } from './views';
 
 const ADDITIONS_A_DAY = 300;
+const ADDITIONS_OF_ONE_PLAYER_A_DAY = 10;
+
+// One player's are counted from their notices, since a membership's row goes when they leave.
+async function checkDailyLimits(tx: PlayerTx, userIds: string[]): Promise<void> {
+  const since = later(tx.now, -DAY);
+  const today = await selectRow<{ added: number; isPestering: boolean }>(
+    tx,
+    sql`SELECT count(*) AS added, EXISTS (
+          SELECT FROM activities WHERE user_id = ANY(${userIds}) AND created_at > ${since}
+            AND actor_id = ${tx.me.id} AND link_type = 'group'
+          GROUP BY user_id HAVING count(*) >= ${ADDITIONS_OF_ONE_PLAYER_A_DAY}) AS "isPestering"
+        FROM group_members WHERE added_by_id = ${tx.me.id} AND added_at > ${since}
+          AND user_id <> added_by_id`,
+  );
+  if (today && today.added + userIds.length > ADDITIONS_A_DAY)
+    throw limitReached(`You can add ${ADDITIONS_A_DAY} people to groups a day.`);
+  if (today?.isPestering)
+    throw limitReached(`You can add the same player ${ADDITIONS_OF_ONE_PLAYER_A_DAY} times a day.`);
+}
 
 async function admit(tx: PlayerTx, group: LockedGroup, userIds: string[]): Promise<void> {
   const { me, now } = tx;
   const others = userIds.filter((userId) => userId !== me.id);
   await requireInvitable(tx, others, 'memberIds');
-  const today = { addedById: me.id, addedAt: MoreThan(later(now, -DAY)) };
-  if ((await tx.db.countBy(GroupMember, today)) + others.length > ADDITIONS_A_DAY)
-    throw limitReached(`You can add ${ADDITIONS_A_DAY} people to groups a day.`);
+  await checkDailyLimits(tx, others);
 
   const { id: groupId, changedAt } = group;
   const added = {
