@@ -4,7 +4,7 @@ import express, { type Router } from 'express';
 import which from 'which';
 import { runExpo } from './expo';
 
-const WEB_BUILD = fileURLToPath(new URL('../dist', import.meta.url));
+export const WEB_BUILD = fileURLToPath(new URL('../dist', import.meta.url));
 
 /** The browser entry as a production bundle, for tests, screenshots and benchmarks. */
 export async function buildWebApp(): Promise<void> {

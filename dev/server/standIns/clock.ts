@@ -4,7 +4,8 @@ import { keptSetting } from './store';
 /** Real time plus an offset, which is kept so that a restart doesn't turn time back. */
 export async function createMovableClock(store: pg.Pool) {
   let offsetMs = Number(await keptSetting(store, 'clockOffset', '0'));
-  const now = () => new Date(Date.now() + offsetMs);
+  let detourMs = 0;
+  const now = () => new Date(Date.now() + offsetMs + detourMs);
 
   async function advance(ms: number): Promise<void> {
     offsetMs += ms;
@@ -14,8 +15,8 @@ export async function createMovableClock(store: pg.Pool) {
   /** Runs something as if it were another time, then comes back. */
   async function visit<T>(instant: Date, work: () => Promise<T>): Promise<T> {
     const detour = instant.getTime() - now().getTime();
-    offsetMs += detour;
-    return work().finally(() => (offsetMs -= detour));
+    detourMs += detour;
+    return work().finally(() => (detourMs -= detour));
   }
 
   return { now, advance, visit };

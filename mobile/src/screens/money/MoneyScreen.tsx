@@ -3,6 +3,7 @@ import { formatWallet } from '@bwalo/core/rules/phone';
 import { useState } from 'react';
 import { HistoryRow } from '@/components/money/HistoryRow';
 import { PersonBalanceCard } from '@/components/money/PersonBalanceCard';
+import { Total } from '@/components/money/Total';
 import { useMe } from '@/hooks/api/me';
 import { useBalances, useBalancesByPerson, usePaymentHistory } from '@/hooks/api/payments';
 import type { ScreenProps } from '@/navigation/screens';
@@ -10,10 +11,9 @@ import { Button } from '@/shared/Button';
 import { FeatureCard } from '@/shared/Card';
 import { ChoiceChips } from '@/shared/Chip';
 import { EmptyState } from '@/shared/EmptyState';
-import { Inline, Stack } from '@/shared/Layout';
+import { Inline } from '@/shared/Layout';
 import { PagedList } from '@/shared/PagedList';
 import { StackScreen } from '@/shared/StackScreen';
-import { Text } from '@/shared/Text';
 
 const VIEWS = [
   { value: 'owedToMe', label: 'Owed to you' },
@@ -38,19 +38,6 @@ const EMPTY = {
     text: 'Every settled share keeps its receipt here.',
   },
 } as const;
-
-function Total({ label, amountMwk }: { label: string; amountMwk?: number }) {
-  return (
-    <Stack gap="none">
-      <Text variant="caption" colour="onDark">
-        {label}
-      </Text>
-      <Text variant="title" colour="onDark">
-        {amountMwk === undefined ? 'MWK …' : formatKwacha(amountMwk)}
-      </Text>
-    </Stack>
-  );
-}
 
 export function MoneyScreen({ navigation }: ScreenProps<'Money'>) {
   const me = useMe();
