@@ -79,7 +79,11 @@ async function addFinished(world: DemoWorld): Promise<void> {
     maxTeams: 8,
   };
   const cup = await server.clock.visit(at(-22, '10:00'), async () => {
-    const hosted = await host(world, people.rohan, details, PAIRS.slice(0, 7));
+    const hosted = await host(world, people.rohan, details, [
+      PAIRS[0],
+      ...PAIRS.slice(2, 7),
+      PAIRS[1],
+    ]);
     await people.rohan.call(tournamentRoutes.draw, { id: hosted.id, groupCount: 0 });
     return hosted;
   });

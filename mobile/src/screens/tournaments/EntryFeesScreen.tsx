@@ -43,7 +43,9 @@ export function EntryFeesScreen({ route }: ScreenProps<'EntryFees'>) {
   const { id } = route.params;
   const fees = useFees({ id });
   const { run, ...state } = useRequestFees();
-  const shares = fees.data?.items.filter(({ settledBy }) => settledBy !== 'void');
+  const shares = fees.data?.items
+    .filter(({ settledBy }) => settledBy !== 'void')
+    .sort((a, b) => Number(isUnpaid(b)) - Number(isUnpaid(a)));
   const toAsk = shares?.filter(({ actions }) => actions.includes('request')).length;
 
   async function askEveryone() {

@@ -46,7 +46,7 @@ export function TournamentsScreen() {
       {isAdmin && (
         <Note
           title="Host a tournament"
-          text="Entries, fees, the draw and the schedule."
+          text="From entries to the final."
           action={
             <Button
               small

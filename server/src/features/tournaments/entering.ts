@@ -82,9 +82,11 @@ export async function takeTeamOut(tx: PlayerTx, locked: LockedTournament, team: 
   await (isDrawn
     ? saveFixtures(tx, locked, locked.fixtures)
     : cancelBill(tx, tournament.id, playersOf([team])));
-  const others = [...playersOf([team]), tournament.organiserId].filter((id) => id !== tx.me.id);
-  const whose = playersOf([team]).includes(tx.me.id) ? 'their' : 'your';
-  const title = `${isDrawn ? 'retired' : 'withdrew'} ${whose} team`;
+  const players = playersOf([team]);
+  const isOwn = players.includes(tx.me.id);
+  const concerned = isOwn ? [...players, tournament.organiserId] : players;
+  const others = concerned.filter((id) => id !== tx.me.id);
+  const title = `${isDrawn ? 'retired' : 'withdrew'} ${isOwn ? 'their' : 'your'} team`;
   await tell(tx, others, tournament, { actor: tx.me, title });
 }
 

@@ -3,6 +3,7 @@ import { useMe } from '@/hooks/api/me';
 import { ChoiceChips } from '@/shared/Chip';
 import { EmptyState } from '@/shared/EmptyState';
 import { PagedList } from '@/shared/PagedList';
+import { Section } from '@/shared/Section';
 import { teamOfPlayer } from '../reading';
 import { OwnEntry } from '../teams/OwnEntry';
 import { About } from './About';
@@ -29,7 +30,12 @@ export function DrawnTournament({ tournament, refresh, show }: BodyProps) {
             value={page}
             onChange={choose}
           />
-          {page === 'Teams' && <OwnEntry {...{ tournament, show }} />}
+          {page === 'Teams' && (
+            <>
+              <OwnEntry {...{ tournament, show }} />
+              <Section title="By seed" />
+            </>
+          )}
         </>
       }
       footer={<About tournament={tournament} />}

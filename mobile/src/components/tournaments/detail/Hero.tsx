@@ -1,5 +1,6 @@
 import type { Tournament, TournamentTeam } from '@bwalo/core/api/tournamentShapes';
 import { plural } from '@bwalo/core/rules/text';
+import { formatNearDay, later, MINUTE, timeOf } from '@bwalo/core/rules/time';
 import { useMe } from '@/hooks/api/me';
 import { useNow } from '@/hooks/useNow';
 import { AvatarStack } from '@/shared/Avatar';
@@ -39,6 +40,25 @@ function Places({ tournament }: { tournament: Tournament }) {
   );
 }
 
+function Progress({ tournament: { matches, matchMinutes } }: { tournament: Tournament }) {
+  const left = matches.filter(({ winnerTeamId }) => !winnerTeamId);
+  const played = matches.length - left.length;
+  const finish = later(left.at(-1)?.start ?? 0, matchMinutes * MINUTE);
+  return (
+    <FeatureCard>
+      <Stack gap="none">
+        <Text variant="heading" colour="onDark" aria-live="polite">
+          {`${played} of ${matches.length} matches played`}
+        </Text>
+        <Text variant="caption" colour="onDarkMuted">
+          {`Due to finish ${formatNearDay(finish, useNow())} at ${timeOf(finish)}`}
+        </Text>
+      </Stack>
+      <FillBar onDark fraction={played / matches.length} />
+    </FeatureCard>
+  );
+}
+
 function Winners({ tournament, team }: { tournament: Tournament; team: TournamentTeam }) {
   const names = team.players.map(({ name }) => name);
   const final = tournament.matches.find(({ bracket }) => bracket?.depth === 0);
@@ -66,7 +86,7 @@ function Winners({ tournament, team }: { tournament: Tournament; team: Tournamen
   );
 }
 
-/** What matters most now: the places left, the viewer's next match, or the winners. */
+/** What matters most now: the places left, the viewer's next match, progress, or the winners. */
 export function Hero({ tournament, show }: PartProps) {
   const myTeam = teamOfPlayer(tournament, useMe().id);
   const winners = teamById(tournament, tournament.winnerTeamId);
@@ -79,7 +99,7 @@ export function Hero({ tournament, show }: PartProps) {
   const next = tournament.matches.find(
     (one) => involves(one, myTeam?.id) && !one.winnerTeamId && !one.reported,
   );
-  if (!next) return null;
+  if (!next) return <Progress tournament={tournament} />;
   return (
     <NextMatchCard
       fixture={next}

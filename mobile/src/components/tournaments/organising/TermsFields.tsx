@@ -22,7 +22,7 @@ export function TermsFields({
   const feeHint =
     fee.ok && fee.value > 0
       ? `Each player pays ${formatKwacha(splitFee(fee.value).entrantMwk)}, by mobile money or in cash.`
-      : 'Enter 0 if it is free.';
+      : 'Split between its two players. Enter 0 if it is free.';
   return (
     <>
       <Stack gap="sm">
@@ -61,7 +61,6 @@ export function TermsFields({
         control={control}
         name="entryFeeMwk"
         label="Entry fee for a team"
-        placeholder="20,000"
         hint={feeHint}
         {...inputKinds.kwacha}
       />
