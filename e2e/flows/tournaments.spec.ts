@@ -137,7 +137,7 @@ test('a player loses the last place, takes one that is freed, pays, and is refun
   openApp,
 }) => {
   const terms = { maxTeams: 3, entryFeeMwk: 20_000 };
-  const { id, enter } = await hostedTournament(server, 2, terms);
+  const { enter } = await hostedTournament(server, 2, terms);
   const [player, partner, rival, rivalsPartner] = await server.newFour();
   const page = await openApp(player, 'tournaments');
   await recordNotifications(page, 'denied');

@@ -1,9 +1,10 @@
 import { tournamentRoutes } from '@bwalo/core/api/tournaments';
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useOwnFixtures } from '@/hooks/api/tournaments';
 import { useIsInFront } from '@/hooks/useIsInFront';
 import type { PushGateway } from '@/services/PushGateway';
 import { syncReminders } from '@/services/reminders';
+import { byPhoneClock, onClockCorrected } from '@/services/serverClock';
 import { useAppDispatch, useClients, useIsOnline } from '@/store';
 import { markStale } from '@/store/markStale';
 
@@ -15,6 +16,9 @@ export function ReminderSync({ push }: { push: PushGateway }) {
   const isOnline = useIsOnline();
   // Permission may have changed while the player was in the phone's settings.
   const isInFront = useIsInFront();
+  const clockError = useSyncExternalStore(onClockCorrected, () =>
+    byPhoneClock(new Date(0)).getTime(),
+  );
 
   useEffect(() => {
     if (!fixtures) return;
@@ -27,7 +31,7 @@ export function ReminderSync({ push }: { push: PushGateway }) {
       if (!error) dispatch(markStale(['Tournaments']));
     });
     return () => void (isCurrent = false);
-  }, [push, http, dispatch, fixtures, isOnline, isInFront]);
+  }, [push, http, dispatch, fixtures, isOnline, isInFront, clockError]);
 
   return null;
 }

@@ -43,7 +43,7 @@ export function DrawnTournament({ tournament, refresh, show }: BodyProps) {
         <EmptyState
           icon="scoreboard-outline"
           title="No results yet"
-          text="Each one shows here the moment it is in."
+          text="They show here as they come in."
         />
       }
     />

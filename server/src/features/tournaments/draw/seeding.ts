@@ -46,19 +46,24 @@ export function placeQualifiers(groupNames: string[], advancing: number): (Quali
   const sectionSize = seedsByLine.length / helpers.getNearestPowerOfTwo(advancing);
   const sectionOf = (line: number) => Math.floor(line / sectionSize);
   const linesBySeed = seeds.map((seed) => seedsByLine.indexOf(seed));
-  const placed: (Qualifier | null)[] = seedsByLine.map(() => null);
-  let freeByPlace = helpers.makeGroups(linesBySeed, advancing);
 
-  for (const [index, groupName] of groupNames.entries()) {
-    const groupsLeft = groupNames.length - index - 1;
+  /** Each group's lines by place. It goes back on a choice that leaves a later group with none. */
+  function spreadAll(freeByPlace: number[][], groupCount: number): number[][] | undefined {
+    if (groupCount === 0) return [];
+    const topTwoFit = canSpread(freeByPlace.slice(0, 2).flat(), seedsByLine.length / 2, groupCount);
+    if (!topTwoFit || !canSpread(freeByPlace.flat(), sectionSize, groupCount)) return undefined;
     for (const lines of spreads(freeByPlace, sectionOf)) {
       const left = freeByPlace.map((free) => free.filter((line) => !lines.includes(line)));
-      const topTwoFit = canSpread(left.slice(0, 2).flat(), seedsByLine.length / 2, groupsLeft);
-      if (!topTwoFit || !canSpread(left.flat(), sectionSize, groupsLeft)) continue;
-      lines.forEach((line, rank) => (placed[line] = { groupName, place: rank + 1 }));
-      freeByPlace = left;
-      break;
+      const others = spreadAll(left, groupCount - 1);
+      if (others) return [lines, ...others];
     }
+  }
+
+  const linesByGroup = spreadAll(helpers.makeGroups(linesBySeed, advancing), groupNames.length);
+  if (!linesByGroup) throw new Error("The groups' teams can't be kept apart");
+  const placed: (Qualifier | null)[] = seedsByLine.map(() => null);
+  for (const [index, groupName] of groupNames.entries()) {
+    linesByGroup[index]?.forEach((line, rank) => (placed[line] = { groupName, place: rank + 1 }));
   }
   return placed;
 }
