@@ -10,6 +10,13 @@ const court = () => photos.plain().jpeg().toBuffer();
 const feedOf = async (player) => (await player.call(postRoutes.feed, {})).items;
 const photo = (page, name) => page.getByRole('img', { name, exact: true });
 
+async function drag({ mouse }, right, down) {
+  await mouse.move(100, 300);
+  await mouse.down();
+  await mouse.move(100 + right, 300 + down, { steps: 6 });
+  await mouse.up();
+}
+
 test("check 12: a deleted post with 2 photos disappears from followers' feeds", async ({
   server,
   openApp,
@@ -45,9 +52,14 @@ test("check 12: a deleted post with 2 photos disappears from followers' feeds", 
 
   await button(reading, 'Open photo 2 of 2').click();
   await expect(photo(reading, 'Photo 2 of 2')).toHaveAttribute('src', photoUrls[1]);
-  await chip(reading, 'Photo 1').click();
+  await drag(reading, 200, 0);
   await expect(photo(reading, 'Photo 1 of 2')).toHaveJSProperty('naturalHeight', 1600);
-  await button(reading, 'Close').click();
+  await reading.mouse.dblclick(200, 400);
+  await expect
+    .poll(async () => (await photo(reading, 'Photo 1 of 2').boundingBox()).width)
+    .toBeGreaterThan(700);
+  await chip(reading, 'Photo 2').click();
+  await drag(reading, 0, 200);
 
   await button(writing, 'Post options').click();
   await button(writing, 'Delete post').click();

@@ -7,7 +7,6 @@ tour('reading the feed', async ({ demo, server, openApp }) => {
   const page = await openApp(demo.people.thoko, 'feed');
   await expect(button(page, 'Open photo 1 of 1')).toBeVisible();
   await capture(page, 'feed');
-  await capture(page, 'feed-long', { height: 1500 });
   await button(page, 'Post options').first().click();
   await capture(page, 'post-options');
   await button(page, 'Dismiss').click();
@@ -19,6 +18,13 @@ tour('reading the feed', async ({ demo, server, openApp }) => {
   await button(own, 'Post options').click();
   await button(page, 'Delete post').click();
   await capture(page, 'post-delete');
+  await button(page, 'Not now').click();
+  await button(own, /^Thoko Banda/).click();
+  await button(page, 'New post').scrollIntoViewIfNeeded();
+  await button(page, 'All posts').scrollIntoViewIfNeeded();
+  await capture(page, 'profile-posts');
+  await button(page, 'All posts').click();
+  await capture(page, 'posts');
 
   const name = 'Chimwemwe Tadala Kamwendo-Mwakasungula J';
   const newcomer = await openApp(await server.newPlayer({ name }), 'feed');

@@ -16,9 +16,8 @@ interface Size {
   height: number;
 }
 
-export const megapixelsOf = ({ width, height }: Size): number => (width * height) / 1_000_000;
-
-export const hasTooManyPixels = (size: Size): boolean => megapixelsOf(size) > MAX_MEGAPIXELS;
+export const hasTooManyPixels = ({ width, height }: Size): boolean =>
+  width * height > MAX_MEGAPIXELS * 1_000_000;
 
 /** The size is in the name, so that a list can make room for a photo before it loads. */
 export const photoName = (secret: string, { width, height }: Size): string =>

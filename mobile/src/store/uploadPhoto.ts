@@ -12,6 +12,12 @@ const FILE_GONE: ApiError = {
   message: 'A photo is no longer on this phone. Remove it and add it again.',
 };
 
+// A refusal, so that the queue doesn't spend the player's bundle on it every few seconds.
+const NOT_STORED: ApiError = {
+  code: 'conflict',
+  message: "We couldn't store a photo. Try again later.",
+};
+
 const underWay = new Map<string, Promise<Answer<Uploaded>>>();
 
 const send =
@@ -22,7 +28,7 @@ const send =
     if (!part) return { error: FILE_GONE };
     const data = new FormData();
     data.append('file', part);
-    return http.request<Uploaded>({
+    const answer = await http.request<Uploaded>({
       method: mediaRoutes.upload.method,
       url: mediaRoutes.upload.path,
       data,
@@ -31,6 +37,7 @@ const send =
         if (underWay.has(uri)) dispatch(uploadChanged({ uri, progress }));
       },
     });
+    return answer.error?.code === 'internal' ? { error: NOT_STORED } : answer;
   };
 
 /** Uploads a file once, though a form starts it and the queue then waits for it. */

@@ -86,7 +86,19 @@ test.each([
     400,
     'cut off',
   ],
+  [
+    'a cut-off camera JPEG',
+    async () => photos.cutInHalf(await photos.sidewaysPhonePhoto()),
+    400,
+    'cut off',
+  ],
   ['the first bytes of a JPEG', () => small.subarray(0, 20), 400, 'cut off'],
+  [
+    'a huge progressive JPEG',
+    () => plain(5100, 5000).jpeg({ progressive: true, chromaSubsampling: '4:4:4' }).toBuffer(),
+    413,
+    'over 150 MB',
+  ],
   ['9 MB', () => photos.jpegOfMegabytes(9), 413, 'over 8 MB'],
   ['60 megapixels', photos.sixtyMegapixels, 413, 'over 50 megapixels'],
 ])('%s is refused with the cause, and nothing is stored', async (_, make, status, cause) => {

@@ -8,7 +8,7 @@ import { MAX_PHOTO_BYTES, PHOTO_FAULTS } from '@bwalo/core/rules/photos';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { badField } from '../../runtime/refusal';
-import { checkDimensions, preparePhoto, tooLarge } from './prepare';
+import { checkHeader, preparePhoto, tooLarge } from './prepare';
 
 const readForm = promisify(
   multer({
@@ -49,7 +49,7 @@ export async function receivePhoto(request: Request, response: Response) {
   const { path } = request.file;
   try {
     await checkType(path);
-    await checkDimensions(path);
+    await checkHeader(path);
     const photo = await prepareInTurn(path);
     // A repeated Idempotency-Key is compared by its input's JSON.
     return { file: { ...photo, toJSON: () => hash('sha256', photo.full) } };
