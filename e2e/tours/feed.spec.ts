@@ -50,12 +50,13 @@ tour('writing a post', async ({ demo, openApp }) => {
   await expect(button(page, 'Remove photo 2')).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 
-  const held = new Promise((resolve) => page.route('**/media', resolve, { times: 1 }));
+  // Held by the server, because a Playwright route would turn the browser's cache off.
+  const held = new Promise((resolve) => demo.server.router.post('/media', resolve));
   await pickPhotos(page, { 'c.jpg': await drawScene('trophy') });
   const upload = await held;
   await capture(page, 'new-post');
   await page.context().setOffline(true);
-  await upload.abort();
+  upload.res.sendStatus(502);
   await button(page, 'Retry').scrollIntoViewIfNeeded();
   await capture(page, 'new-post-retry');
 

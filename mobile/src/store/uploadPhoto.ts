@@ -1,6 +1,8 @@
 import { mediaRoutes } from '@bwalo/core/api/media';
 import type { Output } from '@bwalo/core/api/route';
+import { thumbnailOf } from '@bwalo/core/rules/photos';
 import { MINUTE } from '@bwalo/core/rules/time';
+import { Image } from 'expo-image';
 import type { Answer, ApiError } from '@/services/http';
 import type { Thunk } from '.';
 import { uploadChanged } from './uploadsSlice';
@@ -37,6 +39,8 @@ const send =
         if (underWay.has(uri)) dispatch(uploadChanged({ uri, progress }));
       },
     });
+    // From here on a draft names the photo by its URL, and must show it offline too.
+    if (answer.data) void Image.prefetch(thumbnailOf(answer.data.url));
     return answer.error?.code === 'internal' ? { error: NOT_STORED } : answer;
   };
 

@@ -59,7 +59,7 @@ const LIMBS = {
   },
 } as const;
 
-export function player(shirt: string, pose: keyof typeof LIMBS) {
+function player(shirt: string, pose: keyof typeof LIMBS) {
   const { arms, legs, hand } = LIMBS[pose];
   return `<ellipse rx="62" ry="11" cy="6" opacity=".22"/>
     <path d="${arms}${legs}" fill="none" stroke="#5B3622" stroke-width="17" stroke-linecap="round" stroke-linejoin="round"/>

@@ -19,7 +19,7 @@ export function FeedScreen() {
   const writePost = () => navigation.navigate('NewPost');
   const newPost = <Button icon="pencil-outline" label="New post" onPress={writePost} />;
   return (
-    <TabScreen title="Feed" subtitle="Players and clubs you follow">
+    <TabScreen title="Feed" subtitle="News and photos">
       <PagedList
         list={feed}
         keyOf={(post) => post.id}

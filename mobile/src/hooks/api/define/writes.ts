@@ -6,7 +6,7 @@ import { useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { type ApiError, isPassing } from '@/services/http';
 import { toast } from '@/shared/toast';
-import { useAppDispatch, useAppSelector, useClients, useIsOnline } from '@/store';
+import { type Thunk, useAppDispatch, useAppSelector, useClients, useIsOnline } from '@/store';
 import { markStale } from '@/store/markStale';
 import type { QueuedWrite } from '@/store/queueSlice';
 import { submitWrite } from '@/store/sendQueue';
@@ -60,6 +60,13 @@ export function defineWrite<R extends Route>(
   };
 }
 
+const toastQueued: Thunk = (_dispatch, getState) =>
+  toast.info(
+    getState().app.isOnline
+      ? 'Still sending. You can carry on.'
+      : 'Saved on this phone. It goes out when you are online.',
+  );
+
 type QueueOptions = RunOptions &
   Pick<QueuedWrite, 'title' | 'detail' | 'form'> & { replaces?: string };
 
@@ -85,7 +92,7 @@ export function defineQueuedWrite<R extends Route>(
       setBusy(false);
 
       if (answer === 'queued') {
-        if (done) toast.info('Saved on this phone. It goes out when you are online.');
+        if (done) dispatch(toastQueued);
         return answer;
       }
       if (answer.error) return void onError(answer.error);
