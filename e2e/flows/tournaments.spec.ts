@@ -15,6 +15,11 @@ async function choosePartner(page, { name }) {
   await button(sheet(page), new RegExp(`^${name}`)).click();
 }
 
+async function chooseOption(page, label) {
+  await button(page, 'Tournament options').click();
+  await button(sheet(page), new RegExp(`^${label}`)).click();
+}
+
 async function saveSet(page, ...games) {
   for (const count of games) await button(sheet(page), String(count)).click();
   await button(sheet(page), 'Save result').click();
@@ -182,8 +187,7 @@ test('an organiser confirms, corrects, delays, gives a walkover and cancels', as
   await button(desk, 'Correct result').click();
   await saveSet(desk, 3, 6, 4, 6);
   await chip(desk, 'Schedule').click();
-  await button(desk, 'Tournament options').click();
-  await button(desk, /^Delay remaining/).click();
+  await chooseOption(desk, 'Delay remaining');
   await button(desk, 'Delay 2 matches').click();
   await expect(text(desk, / · 09:00$/)).toBeVisible();
   await button(desk, /On court/).click();
@@ -191,9 +195,28 @@ test('an organiser confirms, corrects, delays, gives a walkover and cancels', as
   await button(desk, 'Phiri / Kalua').click();
   await expect(button(desk, /^Final.*Zulu.*Phiri/)).toBeVisible();
 
-  await button(desk, 'Tournament options').click();
-  await button(desk, 'Cancel tournament').click();
+  await chooseOption(desk, 'Cancel tournament');
   await expect(text(desk, 'Cancel this tournament?')).toBeVisible();
   await button(desk, 'Cancel tournament').click();
   await expect(text(desk, 'Cancelled')).toBeVisible();
+});
+
+test('an organiser takes a draw back, changes the fee and collects it', async ({
+  server,
+  openApp,
+}) => {
+  const { id, admin, draw } = await hostedTournament(server, 3, { entryFeeMwk: 20_000 });
+  await draw();
+  const desk = await openApp(admin, `tournament/${id}`);
+  await chooseOption(desk, 'Take back the draw');
+  await button(desk, 'Take it back').click();
+  await expect(text(desk, '9 places left')).toBeVisible();
+
+  await chooseOption(desk, 'Edit tournament');
+  await field(desk, 'Entry fee for a team').fill('MK 24 000');
+  await button(desk, 'Save changes').click();
+  await button(desk, 'Change the fee').click();
+  await chooseOption(desk, 'Entry fees');
+  await button(desk, 'Request payment (6)').click();
+  await expect(text(desk, 'MWK 72,000 collected')).toBeVisible();
 });
