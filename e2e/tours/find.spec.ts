@@ -1,11 +1,18 @@
 import { findRoutes } from '@bwalo/core/api/find';
+import { meRoutes } from '@bwalo/core/api/me';
 import { DAY, HOUR, later } from '@bwalo/core/rules/time';
 import { freePlayer, openMatchCards, pickTime } from '../support/finding';
 import { button, chip, expect, sheet, text } from '../support/fixtures';
 import { capture, tour } from '../support/tour';
 
-tour('open matches', async ({ demo, openApp }) => {
-  const page = await openApp(demo.people.thoko);
+tour('open matches', async ({ demo, server, openApp }) => {
+  const { thoko, aisha } = demo.people;
+  const { rating } = await thoko.call(meRoutes.get, {});
+  const justAbove = { levelMin: Math.floor(rating * 2 + 1) / 2, levelMax: 6 };
+  const start = demo.at(5, '18:00').toISOString();
+  await server.newMatch(aisha, [], { isOpen: true, start, ...justAbove });
+
+  const page = await openApp(thoko);
   await openMatchCards(page).nth(1).scrollIntoViewIfNeeded();
   await capture(page, 'play-open-matches');
   await page.getByRole('tab', { name: 'Find' }).click();

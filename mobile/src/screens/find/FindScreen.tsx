@@ -26,7 +26,10 @@ export function FindScreen() {
   const isNarrow = useIsNarrow();
   useLocateCity();
   return (
-    <TabScreen title="Find a game" subtitle={`${useSearchCity()} · level ${levels}`}>
+    <TabScreen
+      title="Find a game"
+      subtitle={`${useSearchCity()}${isNarrow ? '\n' : ' · '}Level ${levels}`}
+    >
       <View style={styles.segments}>
         <ChoiceChips
           options={isNarrow ? NARROW_SEGMENTS : SEGMENTS}
