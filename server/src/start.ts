@@ -53,4 +53,3 @@ export async function startServer({ middleware, ...dependencies }: ServerOptions
     },
   };
 }
-export type RunningServer = Awaited<ReturnType<typeof startServer>>;

@@ -2,7 +2,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { accept, type Parsed, refuse } from './parsed';
 import { tidyLine } from './text';
 
-export type Network = 'Airtel Money' | 'TNM Mpamba';
+type Network = 'Airtel Money' | 'TNM Mpamba';
 
 export function networkOf(phone: string): Network | null {
   if (/^\+2659[89]/.test(phone)) return 'Airtel Money';

@@ -12,7 +12,7 @@ export type Settlement = (typeof SETTLEMENTS)[number];
 /** Above this, only the signed-in payer can start a payment. */
 export const MAX_PROMPTED_MWK = 100_000;
 
-export interface ShareState {
+interface ShareState {
   kind: ShareKind;
   amountMwk: number;
   status: ShareStatus;
@@ -29,7 +29,7 @@ export function paidSoFarMwk(shares: readonly ShareState[]): number {
   return paid('share') - paid('refund');
 }
 
-export interface SharePlan<S> {
+interface SharePlan<S> {
   /** What is left to settle once the plan is carried out. */
   outstanding: { kind: ShareKind; amountMwk: number };
   add?: { kind: ShareKind; amountMwk: number };

@@ -3,7 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { IconName } from '@/shared/Icon';
 
-export type TabName = 'Play' | 'Find' | 'Rankings' | 'Tournaments' | 'Feed';
+type TabName = 'Play' | 'Find' | 'Rankings' | 'Tournaments' | 'Feed';
 
 declare global {
   /** Each file in `routes/` adds its screens' params. */

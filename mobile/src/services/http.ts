@@ -18,7 +18,7 @@ export interface Call extends Pick<Route, 'method' | 'path'> {
   idempotencyKey?: string;
 }
 
-export const NO_CONNECTION: ApiError = {
+const NO_CONNECTION: ApiError = {
   code: 'offline',
   message: "Can't connect. Check your data or Wi-Fi, then try again.",
 };

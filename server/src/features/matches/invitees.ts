@@ -10,7 +10,7 @@ import { GuestNumber, type Match, type Seat } from './entities';
 
 const NEW_GUEST_NUMBERS_A_DAY = 20;
 
-export type Occupant = Pick<Seat, 'userId' | 'guestName' | 'guestPhone' | 'team'>;
+type Occupant = Pick<Seat, 'userId' | 'guestName' | 'guestPhone' | 'team'>;
 
 export const seatIn = (
   match: Match,

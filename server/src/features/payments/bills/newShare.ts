@@ -2,7 +2,7 @@ import { customAlphabet } from 'nanoid';
 import { newId } from '../../../db/query';
 import type { Share } from '../Share';
 
-export type ShareTerms = Pick<
+type ShareTerms = Pick<
   Share,
   | 'subjectType'
   | 'subjectId'

@@ -16,7 +16,7 @@ export const UNKNOWN_LINK: PayPage = {
   },
 };
 
-export interface Visit {
+interface Visit {
   /** The payee has the link too, so only whoever started the attempt learns why it failed. */
   startedAttempt: boolean;
   typed?: string;

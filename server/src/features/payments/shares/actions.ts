@@ -10,7 +10,7 @@ export const hasGuestPayee = (share: Share) => share.kind === 'refund' && share.
 export const needsPayerToStart = (share: Share) =>
   hasGuestPayer(share) || share.amountMwk > MAX_PROMPTED_MWK;
 
-export const canReachPayer = (share: Share) => !hasGuestPayer(share) || share.guestPhone !== null;
+const canReachPayer = (share: Share) => !hasGuestPayer(share) || share.guestPhone !== null;
 
 export const canReachPayee = (share: Share) =>
   !hasGuestPayee(share) || (share.guestWallet ?? share.guestPhone) !== null;
