@@ -29,6 +29,7 @@ export default {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/mobile/test/nativeModules.tsx',
     ],
+    setupFilesAfterEnv: ['<rootDir>/mobile/test/isolateFiles.ts'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/mobile/src/$1',
       // Node has neither the phone's XMLHttpRequest nor its WebSocket.

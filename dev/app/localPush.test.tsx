@@ -1,4 +1,3 @@
-import { Agent } from 'node:http';
 import { authRoutes } from '@bwalo/core/api/auth';
 import { meRoutes } from '@bwalo/core/api/me';
 import { toHttp } from '@bwalo/core/api/route';
@@ -28,9 +27,6 @@ jest.mock('expo-notifications', () => ({
   cancelScheduledNotificationAsync: async (identifier) => mockPending.delete(identifier),
 }));
 configure({ asyncUtilTimeout: 30_000 });
-
-// Node's own agent keeps connections from earlier test files, which the server has since closed.
-axios.defaults.httpAgent = new Agent();
 
 const baseURL = process.env.EXPO_PUBLIC_API_URL;
 const PROFILE = { birthYear: 1994, gender: 'female', city: 'Zomba', side: 'both', level: 3 };
@@ -102,11 +98,6 @@ const expectHeld = (player, times) =>
     },
     { interval: 200 },
   );
-
-// A closed app's cache timers would keep Jest waiting for minutes.
-const [timers, startTimer] = [[], setTimeout];
-globalThis.setTimeout = (...details) => (timers[timers.length] = startTimer(...details));
-afterAll(() => timers.forEach(clearTimeout));
 
 let scene;
 beforeAll(async () => void (scene = await drawMatchAtSix()));

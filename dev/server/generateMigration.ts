@@ -40,4 +40,4 @@ export class ${name}${stamp} implements MigrationInterface {
 }
 `,
 );
-console.log(`Wrote ${path} with ${upQueries.length} statements. Read it, then register it.`);
+console.log(`Wrote ${path} with ${upQueries.length} statements. Read it, then add it to index.ts.`);

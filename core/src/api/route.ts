@@ -53,9 +53,16 @@ export function toHttp({ method, path }: Pick<Route, 'method' | 'path'>, input: 
 
 export const nothing = z.object({});
 
+export const PAGE_SIZE = 20;
+
 export const pageQuery = z.object({
   cursor: z.string().max(600).optional(),
-  limit: z.coerce.number<number>('A page holds 1 to 100 items.').int().min(1).max(100).default(20),
+  limit: z.coerce
+    .number<number>('A page holds 1 to 100 items.')
+    .int()
+    .min(1)
+    .max(100)
+    .default(PAGE_SIZE),
 });
 export type PageQuery = z.output<typeof pageQuery>;
 

@@ -1,8 +1,8 @@
 import type { Middleware } from '@reduxjs/toolkit';
 import type { Device } from '@/services/Device';
-import type { State } from '.';
 import { accountForgotten } from './appSlice';
 import { photosToUpload } from './queuedPhotos';
+import type { State } from './reducer';
 
 /** Deletes the photos that nothing unsent names, when no form is open: at start, sign-in and out. */
 export const tidyPhotoFiles =

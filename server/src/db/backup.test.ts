@@ -13,7 +13,10 @@ import { startDevServer } from '../../../dev/server/devServer';
 async function followTheManual(heading, cwd, { databaseUrl, mediaDir }) {
   const manual = await readFile('docs/deployment.md', 'utf8');
   const [, steps] = new RegExp(`## ${heading}\\n.*?\`\`\`sh\\n(.*?)\`\`\``, 's').exec(manual);
-  await promisify(exec)(`set -e\n${steps}`, { cwd, env: { ...process.env, DATABASE_URL: databaseUrl, MEDIA_DIR: mediaDir } });
+  await promisify(exec)(`set -e\n${steps}`, {
+    cwd,
+    env: { ...process.env, DATABASE_URL: databaseUrl, MEDIA_DIR: mediaDir },
+  });
 }
 
 test('a backup restored by the documented steps opens whole', async () => {
@@ -25,16 +28,25 @@ test('a backup restored by the documented steps opens whole', async () => {
 
   await followTheManual('Backup', folder, config);
   await followTheManual('Restore', folder, elsewhere);
-  const restored = await startDevServer({ ...elsewhere, publicUrl: config.publicUrl, port: await getPort() });
+  const restored = await startDevServer({
+    ...elsewhere,
+    publicUrl: config.publicUrl,
+    port: await getPort(),
+  });
 
   const headers = { Authorization: `Bearer ${thoko.tokens.accessToken}` };
   const contentsOf = async ({ url, store, services }) => ({
     photos: (await readdir(services.config.mediaDir, { recursive: true })).sort(),
     rows: await Promise.all(
-      dataSource.entityMetadatas.map(async ({ tableName }) => (await store.query(`SELECT t::text FROM ${tableName} t ORDER BY 1`)).rows),
+      dataSource.entityMetadatas.map(
+        async ({ tableName }) =>
+          (await store.query(`SELECT t::text FROM ${tableName} t ORDER BY 1`)).rows,
+      ),
     ),
     answers: await Promise.all(
-      ['/matches?when=past', '/me/payments', '/feed'].map(async (path) => (await (await fetch(url + path, { headers })).json()).items),
+      ['/matches?when=past', '/me/payments', '/feed'].map(
+        async (path) => (await (await fetch(url + path, { headers })).json()).items,
+      ),
     ),
   });
   const original = await contentsOf(server);

@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { DataSource, DefaultNamingStrategy } from 'typeorm';
 import type { Feature } from '../runtime/feature';
+import { migrations } from './migrations';
 import { PreparingClient } from './PreparingClient';
 
 class SnakeCaseColumns extends DefaultNamingStrategy {
@@ -19,7 +20,7 @@ export const createDataSource = (url: string, features: Feature[]) =>
     url,
     driver: pg,
     entities: features.flatMap((feature) => feature.entities ?? []),
-    migrations: features.flatMap((feature) => feature.migrations ?? []),
+    migrations,
     namingStrategy: new SnakeCaseColumns(),
     installExtensions: false,
     connectTimeoutMS: 10_000,

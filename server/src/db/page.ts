@@ -1,5 +1,6 @@
 import { id, instant, line } from '@bwalo/core/api/fields';
-import type { Page } from '@bwalo/core/api/route';
+import { type Page, PAGE_SIZE } from '@bwalo/core/api/route';
+import sql, { raw } from 'sql-template-tag';
 import { z } from 'zod';
 import { badField } from '../runtime/refusal';
 
@@ -19,7 +20,14 @@ export function readCursor<Key>(
   }
 }
 
-/** `rows` was read with `LIMIT limit + 1`: the extra row says that there is another page. */
+/**
+ * One more row than the page holds, which tells whether there is another page. The usual size is a
+ * literal, because with a parameter PostgreSQL plans a large table's query afresh every time.
+ */
+export const pageLimit = (limit: number) =>
+  sql`LIMIT ${limit === PAGE_SIZE ? raw(String(limit + 1)) : limit + 1}`;
+
+/** `rows` was read with `pageLimit`. */
 export function toPage<Row, Item>(
   rows: Row[],
   limit: number,

@@ -1,6 +1,5 @@
 import type { Command } from 'commander';
 import type { Router } from 'express';
-import type { MigrationInterface } from 'typeorm';
 import type { Endpoint } from '../http/endpoint';
 import type { DueJob, LiveSocket, Services } from './context';
 import type { Wiring } from './hook';
@@ -8,7 +7,6 @@ import type { Wiring } from './hook';
 /** All that one feature adds to the server. */
 export interface Feature {
   entities?: (new () => object)[];
-  migrations?: (new () => MigrationInterface)[];
   endpoints?: Endpoint[];
   /** Routes outside the JSON API: pages, files and provider callbacks. */
   pages?: (router: Router, services: Services) => void;

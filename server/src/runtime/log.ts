@@ -1,4 +1,4 @@
-import { pino, type Logger } from 'pino';
+import { type Logger, pino } from 'pino';
 
 const PAY_LINK = /\/pay\/[\w-]+/g;
 const TOKEN = /[\w-]{40,}(\.[\w-]+)*/g;

@@ -50,7 +50,7 @@ export function summaryText(match: MatchSummary): string {
       const hasPaid = match.shares.some(
         ({ debtor, status }) => debtor === String(seat) && status === 'paid',
       );
-      const settled = userId === match.organiserId ? 'paid the club' : hasPaid ? 'paid' : 'settled';
+      const settled = userId === match.organiserId ? 'pays the club' : hasPaid ? 'paid' : 'settled';
       return `- ${firstName(name)}: ${owed > 0 ? `${formatKwacha(owed)} to pay` : settled}`;
     }),
   ];

@@ -21,7 +21,7 @@ const PAYOUT_REMARKS = {
 
 function remarkOn(share: Share, myId: string): string | undefined {
   if (share.settledBy === 'own')
-    return share.subject.type === 'match' ? 'paid the club' : 'organiser';
+    return share.subject.type === 'match' ? 'pays the club' : 'organiser';
   if (share.settledBy === 'cash') return 'in cash';
   if (share.status === 'requested') return 'waiting for PIN';
   if (share.payeeId !== myId) return undefined;

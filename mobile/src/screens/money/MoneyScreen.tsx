@@ -1,4 +1,3 @@
-import { formatKwacha } from '@bwalo/core/rules/kwacha';
 import { formatWallet } from '@bwalo/core/rules/phone';
 import { useState } from 'react';
 import { HistoryRow } from '@/components/money/HistoryRow';

@@ -2,7 +2,7 @@ import type { Activity as ActivityView } from '@bwalo/core/api/activity';
 import type { PageQuery } from '@bwalo/core/api/route';
 import sql, { empty } from 'sql-template-tag';
 import { LessThanOrEqual } from 'typeorm';
-import { readCursor, timeCursor, toPage } from '../../db/page';
+import { pageLimit, readCursor, timeCursor, toPage } from '../../db/page';
 import { selectRow, selectRows } from '../../db/query';
 import type { PlayerCtx, PlayerTx } from '../../runtime/context';
 import { Activity } from './Activity';
@@ -20,7 +20,7 @@ export async function listActivity(ctx: PlayerCtx, { cursor, limit }: PageQuery)
           (SELECT name FROM users WHERE id = actor_id) AS "actorName"
         FROM activities WHERE user_id = ${ctx.me.id}
           ${before ? sql`AND (created_at, id) < (${before[0]}, ${before[1]})` : empty}
-        ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`,
+        ORDER BY created_at DESC, id DESC ${pageLimit(limit)}`,
   );
   return toPage(
     rows,

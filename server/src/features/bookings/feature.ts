@@ -1,6 +1,5 @@
 import { bookingRoutes } from '@bwalo/core/api/bookings';
 import { clubAdminRoutes } from '@bwalo/core/api/clubAdmin';
-import { Bookings1799361833350 } from '../../db/migrations/1799361833350-Bookings';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
 import { beforeMatchChanges } from '../matches/hooks';
@@ -18,7 +17,6 @@ import { getBooking } from './views';
 
 export const bookings: Feature = {
   entities: [Court, Booking],
-  migrations: [Bookings1799361833350],
   endpoints: [
     endpoint(bookingRoutes.courts, listCourts),
     endpoint(bookingRoutes.slots, listSlots),

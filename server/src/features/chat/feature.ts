@@ -1,5 +1,4 @@
 import { chatRoutes } from '@bwalo/core/api/chat';
-import { Chat1799361848613 } from '../../db/migrations/1799361848613-Chat';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
 import { deletingAccount } from '../players/hooks';
@@ -13,7 +12,6 @@ import { getGroup, getMatchCard, listGroups, listMessages } from './views';
 
 export const chat: Feature = {
   entities: [Group, GroupMember, Message],
-  migrations: [Chat1799361848613],
   endpoints: [
     endpoint(chatRoutes.list, listGroups),
     endpoint(chatRoutes.create, createGroup),

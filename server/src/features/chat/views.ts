@@ -8,7 +8,7 @@ import type {
 import type { Input, PageQuery } from '@bwalo/core/api/route';
 import { changeTimeOf } from '@bwalo/core/rules/thread';
 import sql, { empty, type Sql } from 'sql-template-tag';
-import { readCursor, timeCursor, toPage } from '../../db/page';
+import { pageLimit, readCursor, timeCursor, toPage } from '../../db/page';
 import { isoTime, selectRow, selectRows } from '../../db/query';
 import type { PlayerCtx } from '../../runtime/context';
 import { notFound, Refusal } from '../../runtime/refusal';
@@ -78,7 +78,7 @@ export async function listGroups(ctx: PlayerCtx, { cursor, limit }: PageQuery) {
           SELECT m.sent_at, ${messageJson(ctx)} AS message FROM ${visibleMessages}
           ORDER BY m.sent_at DESC LIMIT 1) latest ON true
         ${before ? sql`WHERE (${activeAt}, g.id) < (${before[0]}, ${before[1]})` : empty}
-        ORDER BY ${activeAt} DESC, g.id DESC LIMIT ${limit + 1}`,
+        ORDER BY ${activeAt} DESC, g.id DESC ${pageLimit(limit)}`,
   );
   return toPage(
     rows,

@@ -4,7 +4,7 @@ import { searchKey } from '@bwalo/core/rules/text';
 import { DAY, later } from '@bwalo/core/rules/time';
 import sql, { empty } from 'sql-template-tag';
 import { MoreThan } from 'typeorm';
-import { offsetCursor, readCursor, toPage } from '../../db/page';
+import { offsetCursor, pageLimit, readCursor, toPage } from '../../db/page';
 import { insertIfNew, matchesWords, newId, selectRows } from '../../db/query';
 import type { PlayerCtx, PlayerTx } from '../../runtime/context';
 import { forbidden, limitReached, notFound } from '../../runtime/refusal';
@@ -30,7 +30,7 @@ export async function listClubs(ctx: PlayerCtx, input: Input<typeof clubRoutes.l
     sql`SELECT id, name, city, bookable FROM clubs
         WHERE ${matchesWords(sql`search_name`, input.q ?? '')} ${input.only ? sql`AND bookable` : empty}
         ORDER BY city = ${ctx.me.city} DESC, search_name, id
-        OFFSET ${offset} LIMIT ${input.limit + 1}`,
+        OFFSET ${offset} ${pageLimit(input.limit)}`,
   );
   return toPage(rows, input.limit, () => offset + input.limit, toClubView);
 }

@@ -1,5 +1,4 @@
 import { findRoutes } from '@bwalo/core/api/find';
-import { Find1799361964466 } from '../../db/migrations/1799361964466-Find';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
 import { matchRecordedFor } from '../matches/hooks';
@@ -12,7 +11,6 @@ import { forgetWindows, listWindows, postWindow, withdrawWindow } from './window
 
 export const find: Feature = {
   entities: [Availability],
-  migrations: [Find1799361964466],
   endpoints: [
     endpoint(findRoutes.openMatches, listOpenMatches),
     endpoint(findRoutes.four, getFour),

@@ -3,7 +3,7 @@ import type { Input } from '@bwalo/core/api/route';
 import { levelRangeAround } from '@bwalo/core/rules/level';
 import { SEATS_IN_A_MATCH } from '@bwalo/core/rules/split';
 import sql, { empty } from 'sql-template-tag';
-import { readCursor, timeCursor } from '../../db/page';
+import { pageLimit, readCursor, timeCursor } from '../../db/page';
 import type { PlayerCtx } from '../../runtime/context';
 import { pageOfMatches } from '../matches/views';
 import { blockedWith } from '../players/directory';
@@ -30,7 +30,7 @@ export function listOpenMatches(ctx: PlayerCtx, input: Input<typeof findRoutes.o
           ${last ? sql`AND (start, id) > (${last[0]}, ${last[1]})` : empty}
           AND ${isInCity} AND level_min <= ${levelMax} AND level_max >= ${levelMin} AND ${seatsAllowIt}
           AND (SELECT suspended_at IS NULL FROM users WHERE id = m.organiser_id)
-        ORDER BY start, id LIMIT ${limit + 1}`,
+        ORDER BY start, id ${pageLimit(limit)}`,
     limit,
   );
 }

@@ -4,7 +4,7 @@ import type { Input } from '@bwalo/core/api/route';
 import { lastAdultBirthYear, LONGEST_WINDOW } from '@bwalo/core/rules/freeTime';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
-import { type JsonText, pageAsJson, readCursor, toPage } from '../../db/page';
+import { type JsonText, pageAsJson, pageLimit, readCursor, toPage } from '../../db/page';
 import { isoTime, selectRows } from '../../db/query';
 import type { PlayerCtx } from '../../runtime/context';
 import { blockedWith, playerColumns } from '../players/directory';
@@ -43,7 +43,7 @@ export async function listOverlaps(ctx: PlayerCtx, input: Input<typeof findRoute
         FROM (${longestFirst}) found, LATERAL (
           SELECT ${playerColumns(me.id)} FROM users u WHERE u.id = found.user_id
             AND u.city IS NOT NULL AND u.suspended_at IS NULL AND ${showsAvailability(ctx)} OFFSET 0
-        ) player ORDER BY length DESC, found.id DESC LIMIT ${input.limit + 1}`,
+        ) player ORDER BY length DESC, found.id DESC ${pageLimit(input.limit)}`,
   );
   return pageAsJson(
     toPage(

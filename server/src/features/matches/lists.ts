@@ -2,7 +2,7 @@ import type { matchRoutes } from '@bwalo/core/api/matches';
 import type { Player } from '@bwalo/core/api/players';
 import type { Input } from '@bwalo/core/api/route';
 import sql, { empty } from 'sql-template-tag';
-import { readCursor, timeCursor } from '../../db/page';
+import { pageLimit, readCursor, timeCursor } from '../../db/page';
 import { selectRows } from '../../db/query';
 import type { PlayerCtx } from '../../runtime/context';
 import { blockBetween, playerColumns } from '../players/directory';
@@ -19,7 +19,7 @@ export function listMatches(ctx: PlayerCtx, input: Input<typeof matchRoutes.list
     sql`SELECT match_id FROM seats
         WHERE user_id = ${ctx.me.id} AND is_active AND start ${fromNow} ${ctx.now}
           ${last ? sql`AND (start, match_id) ${onward} (${last[0]}, ${last[1]})` : empty}
-        ORDER BY start ${order}, match_id ${order} LIMIT ${input.limit + 1}`,
+        ORDER BY start ${order}, match_id ${order} ${pageLimit(input.limit)}`,
     input.limit,
   );
 }

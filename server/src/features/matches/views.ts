@@ -40,7 +40,7 @@ const summariesOf = (ctx: PlayerCtx, ids: Sql) => sql`
 export const selectMatches = (ctx: PlayerCtx, ids: Sql) =>
   selectRows<MatchSummary>(ctx, summariesOf(ctx, ids));
 
-/** The same as a page: `ids` is ordered by start and id, with `LIMIT limit + 1`. */
+/** The same as a page: `ids` is ordered by start and id, with `pageLimit`. */
 export async function pageOfMatches(ctx: PlayerCtx, ids: Sql, limit: number) {
   const rows = await selectRows<{ id: string; start: string; json: JsonText<MatchSummary> }>(
     ctx,

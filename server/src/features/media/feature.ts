@@ -1,5 +1,4 @@
 import { mediaRoutes } from '@bwalo/core/api/media';
-import { Photos1799361850665 } from '../../db/migrations/1799361850665-Photos';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
 import { deletingAccount } from '../players/hooks';
@@ -11,7 +10,6 @@ import { receivePhoto } from './receive';
 
 export const media: Feature = {
   entities: [Photo],
-  migrations: [Photos1799361850665],
   endpoints: [
     endpoint(mediaRoutes.upload, (tx, { file }) => savePhoto(tx, file as PreparedPhoto), {
       readBody: receivePhoto,

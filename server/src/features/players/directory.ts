@@ -1,7 +1,7 @@
 import type { Player, playerRoutes } from '@bwalo/core/api/players';
 import type { Input, PageQuery } from '@bwalo/core/api/route';
 import sql, { empty, type Sql } from 'sql-template-tag';
-import { nameCursor, readCursor, toPage } from '../../db/page';
+import { nameCursor, pageLimit, readCursor, toPage } from '../../db/page';
 import { matchesWords, selectRow, selectRows } from '../../db/query';
 import type { Ctx, PlayerCtx } from '../../runtime/context';
 import { badField, forbidden, notFound } from '../../runtime/refusal';
@@ -31,7 +31,7 @@ export async function pageOfPlayers(ctx: PlayerCtx, condition: Sql, { cursor, li
     sql`SELECT ${playerColumns(ctx.me.id)}, u.search_name AS key FROM users u
         WHERE u.city IS NOT NULL AND ${condition}
           ${after ? sql`AND (u.search_name, u.id) > (${after[0]}, ${after[1]})` : empty}
-        ORDER BY u.search_name, u.id LIMIT ${limit + 1}`,
+        ORDER BY u.search_name, u.id ${pageLimit(limit)}`,
   );
   return toPage(
     rows,

@@ -1,5 +1,4 @@
 import { postRoutes } from '@bwalo/core/api/posts';
-import { Posts1799362015272 } from '../../db/migrations/1799362015272-Posts';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
 import { deletingAccount } from '../players/hooks';
@@ -12,7 +11,6 @@ import { getSuggestions } from './suggestions';
 
 export const posts: Feature = {
   entities: [Post],
-  migrations: [Posts1799362015272],
   endpoints: [
     endpoint(postRoutes.create, createPost),
     endpoint(postRoutes.remove, deletePost),

@@ -1,7 +1,14 @@
 import type { Post, postRoutes } from '@bwalo/core/api/posts';
 import type { Input, PageQuery } from '@bwalo/core/api/route';
 import sql, { type Sql } from 'sql-template-tag';
-import { type JsonText, pageAsJson, readCursor, timeCursor, toPage } from '../../db/page';
+import {
+  type JsonText,
+  pageAsJson,
+  pageLimit,
+  readCursor,
+  timeCursor,
+  toPage,
+} from '../../db/page';
 import { isoTime, selectRows } from '../../db/query';
 import type { PlayerCtx } from '../../runtime/context';
 import { photoUrlsSql } from '../media/files';
@@ -77,6 +84,6 @@ export const listPostsBy = (ctx: PlayerCtx, { sourceId, ...page }: Input<typeof 
     ctx,
     sql`SELECT id FROM posts WHERE source_id = ${sourceId} AND ${pastCursor(page.cursor)}
           AND ${sourceId}::uuid NOT IN ${SUSPENDED} AND NOT ${blockBetween(sourceId, ctx.me.id)}
-        ${NEWEST_FIRST} LIMIT ${page.limit + 1}`,
+        ${NEWEST_FIRST} ${pageLimit(page.limit)}`,
     page.limit,
   );

@@ -1,6 +1,6 @@
 import type { FollowEntry, PageAbout } from '@bwalo/core/api/profiles';
 import sql, { empty, type Sql } from 'sql-template-tag';
-import { readCursor, timeCursor, toPage } from '../../db/page';
+import { pageLimit, readCursor, timeCursor, toPage } from '../../db/page';
 import { selectRows } from '../../db/query';
 import type { PlayerCtx, PlayerTx } from '../../runtime/context';
 import { refreshPlayers } from '../../runtime/live';
@@ -34,7 +34,7 @@ export const listFollows = (direction: Direction) => async (ctx: PlayerCtx, page
           SELECT ${other} AS id, f.created_at AS since FROM ${followsOf(direction, page.id)}
             AND ${other} <> ALL(${blockedWith(ctx.me.id)})
             ${last ? sql`AND (f.created_at, ${other}) < (${last[0]}, ${last[1]})` : empty}
-          ORDER BY since DESC, id DESC LIMIT ${page.limit + 1}
+          ORDER BY since DESC, id DESC ${pageLimit(page.limit)}
         ) listed, LATERAL (
           SELECT name, city, rating FROM users WHERE id = listed.id
           UNION ALL SELECT name, city, NULL FROM clubs WHERE id = listed.id LIMIT 1

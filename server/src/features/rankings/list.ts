@@ -3,7 +3,7 @@ import type { RankedPlayer, rankingRoutes } from '@bwalo/core/api/rankings';
 import type { Input } from '@bwalo/core/api/route';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
-import { readCursor, toPage } from '../../db/page';
+import { pageLimit, readCursor, toPage } from '../../db/page';
 import type { PlayerCtx } from '../../runtime/context';
 import { boardFor, isCounted, isOnBoard, selectWithBoard } from './boards';
 
@@ -23,9 +23,6 @@ const rankCursor = z.tuple([level, z.int32(), id]);
 
 const COLUMNS = sql`id AS "userId", name, city, rating, rating_matches AS "matchCount"`;
 
-// With the limit as a parameter, PostgreSQL plans the national list afresh for every request.
-const enoughFor = (limit: number) => (limit <= 20 ? sql`21` : sql`101`);
-
 // Only the first row's tie can have begun on an earlier page. Any lower rating starts on this one.
 function positionIn({ rows, aboveFirst, levelWithFirst }: Slice, rating: number): number {
   const top = rows[0]?.rating ?? rating;
@@ -43,7 +40,7 @@ export async function listRankings(ctx: PlayerCtx, input: Input<typeof rankingRo
     sql`WITH page AS (
           SELECT ${COLUMNS} FROM users WHERE ${isOnBoard(board)}
             ${after ? sql`AND (rating, rating_matches, id) < (${after[0]}, ${after[1]}, ${after[2]})` : empty}
-          ORDER BY rating DESC, rating_matches DESC, id DESC LIMIT ${enoughFor(input.limit)}
+          ORDER BY rating DESC, rating_matches DESC, id DESC ${pageLimit(input.limit)}
         ), me AS (SELECT ${COLUMNS} FROM users WHERE id = ${ctx.me.id} AND ${isOnBoard(board)}),
         first AS (SELECT (max(rating) * 100)::int FROM page)
         SELECT (SELECT coalesce(json_agg(page), '[]') FROM page) AS rows,

@@ -1,5 +1,4 @@
 import { scoreRoutes } from '@bwalo/core/api/scores';
-import { Ratings1799361873858 } from '../../db/migrations/1799361873858-Ratings';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
 import { gatheringNeeds } from '../activity/hooks';
@@ -10,7 +9,6 @@ import { confirmScore, enterScore, rejectScore } from './scoring';
 
 export const scores: Feature = {
   entities: [RatingEvent],
-  migrations: [Ratings1799361873858],
   endpoints: [
     endpoint(scoreRoutes.enter, enterScore),
     endpoint(scoreRoutes.confirm, confirmScore),

@@ -1,7 +1,14 @@
 import type { Product, productRoutes, ProductSummary } from '@bwalo/core/api/products';
 import type { Input, PageQuery } from '@bwalo/core/api/route';
 import sql, { empty, type Sql } from 'sql-template-tag';
-import { type JsonText, pageAsJson, readCursor, timeCursor, toPage } from '../../db/page';
+import {
+  type JsonText,
+  pageAsJson,
+  pageLimit,
+  readCursor,
+  timeCursor,
+  toPage,
+} from '../../db/page';
 import { isoTime, selectRow, selectRows } from '../../db/query';
 import type { PlayerCtx } from '../../runtime/context';
 import { Refusal } from '../../runtime/refusal';
@@ -21,14 +28,13 @@ const isShownTo = ({ me }: PlayerCtx) => sql`
 
 async function pageOfProducts(ctx: PlayerCtx, condition: Sql, { cursor, limit }: PageQuery) {
   const before = readCursor(cursor, timeCursor);
-  // The inner limit is the largest page's. With no literal one, PostgreSQL plans every call afresh.
   const rows = await selectRows<{ id: string; createdAt: string; json: JsonText<ProductSummary> }>(
     ctx,
     sql`SELECT id, "createdAt", row_to_json(summary)::text AS json FROM (
           SELECT ${summaryColumns(ctx)} FROM products p WHERE ${condition}
             ${before ? sql`AND (p.created_at, p.id) < (${before[0]}, ${before[1]})` : empty}
-          ORDER BY p.created_at DESC, p.id DESC LIMIT 101
-        ) summary LIMIT ${limit + 1}`,
+          ORDER BY p.created_at DESC, p.id DESC ${pageLimit(limit)}
+        ) summary`,
   );
   return pageAsJson(
     toPage(

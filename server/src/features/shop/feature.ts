@@ -1,6 +1,5 @@
 import { orderRoutes } from '@bwalo/core/api/orders';
 import { productRoutes } from '@bwalo/core/api/products';
-import { Shop1799362038149 } from '../../db/migrations/1799362038149-Shop';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
 import { gatheringNeeds } from '../activity/hooks';
@@ -26,7 +25,6 @@ import { getSelling } from './sellerTotals';
 
 export const shop: Feature = {
   entities: [Product, Order],
-  migrations: [Shop1799362038149],
   endpoints: [
     endpoint(productRoutes.list, listProducts),
     endpoint(productRoutes.mine, listOwnProducts),

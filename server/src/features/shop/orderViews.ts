@@ -4,7 +4,7 @@ import type { Input, PageQuery } from '@bwalo/core/api/route';
 import { awaitsPickup, describeOrder } from '@bwalo/core/rules/shop';
 import { firstName } from '@bwalo/core/rules/text';
 import sql, { empty, type Sql } from 'sql-template-tag';
-import { readCursor, timeCursor, toPage } from '../../db/page';
+import { pageLimit, readCursor, timeCursor, toPage } from '../../db/page';
 import { isoTime, selectRow, selectRows } from '../../db/query';
 import type { PlayerCtx } from '../../runtime/context';
 import { notFound } from '../../runtime/refusal';
@@ -50,7 +50,7 @@ async function pageOfOrders(ctx: PlayerCtx, condition: Sql, { cursor, limit }: P
     ctx,
     sql`SELECT ${summaryColumns(ctx)} FROM orders o WHERE (${condition})
           ${before ? sql`AND (o.created_at, o.id) < (${before[0]}, ${before[1]})` : empty}
-        ORDER BY o.created_at DESC, o.id DESC LIMIT ${limit + 1}`,
+        ORDER BY o.created_at DESC, o.id DESC ${pageLimit(limit)}`,
   );
   return toPage(
     rows,

@@ -1,5 +1,4 @@
 import { tournamentRoutes } from '@bwalo/core/api/tournaments';
-import { Tournaments1799362103887 } from '../../db/migrations/1799362103887-Tournaments';
 import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
 import { gatheringNeeds } from '../activity/hooks';
@@ -24,7 +23,6 @@ import { getTournament, listTournaments } from './views';
 
 export const tournaments: Feature = {
   entities: [Tournament, Team, Fixture, PhoneReminders],
-  migrations: [Tournaments1799362103887],
   endpoints: [
     endpoint(tournamentRoutes.list, listTournaments),
     endpoint(tournamentRoutes.get, getTournament),

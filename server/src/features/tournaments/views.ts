@@ -3,7 +3,7 @@ import type { tournamentRoutes } from '@bwalo/core/api/tournaments';
 import type { Tournament, TournamentSummary } from '@bwalo/core/api/tournamentShapes';
 import { DAY, later, MALAWI_ZONE } from '@bwalo/core/rules/time';
 import sql, { empty, type Sql } from 'sql-template-tag';
-import { type JsonText, readCursor, timeCursor, toPage } from '../../db/page';
+import { type JsonText, pageLimit, readCursor, timeCursor, toPage } from '../../db/page';
 import { isoTime, selectRow, selectRows } from '../../db/query';
 import type { PlayerCtx } from '../../runtime/context';
 import { notFound } from '../../runtime/refusal';
@@ -71,7 +71,7 @@ export async function listTournaments(ctx: PlayerCtx, input: Input<typeof tourna
             ${status === 'open' ? sql`AND starts_at > ${later(ctx.now, -DAY)}` : empty}
             ${clubId ? sql`AND club_id = ${clubId}` : empty}
             ${last ? sql`AND (starts_at, id) ${onward} (${last[0]}, ${last[1]})` : empty}
-          ORDER BY starts_at ${order}, id ${order} LIMIT ${limit + 1}
+          ORDER BY starts_at ${order}, id ${order} ${pageLimit(limit)}
         ) t JOIN clubs c ON c.id = t.club_id, LATERAL (
           SELECT count(*) AS "teamCount",
             coalesce(bool_or(${ctx.me.id} IN (player1_id, player2_id)), false) AS "isEntered"

@@ -4,7 +4,7 @@ import type { Input, PageQuery } from '@bwalo/core/api/route';
 import { formatKwacha } from '@bwalo/core/rules/kwacha';
 import { firstName } from '@bwalo/core/rules/text';
 import sql, { empty, type Sql } from 'sql-template-tag';
-import { offsetCursor, readCursor, timeCursor, toPage } from '../../../db/page';
+import { offsetCursor, pageLimit, readCursor, timeCursor, toPage } from '../../../db/page';
 import { selectRow, selectRows } from '../../../db/query';
 import type { PlayerCtx } from '../../../runtime/context';
 import { selectShares, toShareView } from './views';
@@ -45,7 +45,7 @@ export async function listPeople(ctx: PlayerCtx, input: Input<typeof paymentRout
     sql`SELECT ${person} AS key, sum(amount_mwk) AS "totalMwk", count(*) AS "shareCount",
           (array_agg(id ORDER BY id))[1:10] AS ids
         FROM shares s WHERE ${unpaid(myRole, ctx)}
-        GROUP BY 1 ORDER BY 2 DESC, 1 OFFSET ${offset} LIMIT ${input.limit + 1}`,
+        GROUP BY 1 ORDER BY 2 DESC, 1 OFFSET ${offset} ${pageLimit(input.limit)}`,
   );
   const allIds = people.flatMap(({ ids }) => ids);
   const all = await selectShares(ctx, sql`WHERE s.id = ANY(${allIds}) ORDER BY s.id`);
@@ -62,7 +62,7 @@ export async function listPeople(ctx: PlayerCtx, input: Input<typeof paymentRout
 
 export async function listHistory(ctx: PlayerCtx, { cursor, limit }: PageQuery) {
   const before = readCursor(cursor, timeCursor);
-  const newestFirst = sql`ORDER BY s.settled_at DESC, s.id DESC LIMIT ${limit + 1}`;
+  const newestFirst = sql`ORDER BY s.settled_at DESC, s.id DESC ${pageLimit(limit)}`;
   const settled = (role: Sql) => sql`(
     SELECT s.id FROM shares s
     WHERE ${mine(role, ctx)} AND s.settled_at IS NOT NULL
