@@ -1,5 +1,4 @@
 import { crc32 } from 'node:zlib';
-import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Services } from '../runtime/context';
@@ -18,9 +17,9 @@ export function createApp(
   const app = express();
   app.set('trust proxy', services.config.trustedProxies);
   app.set('etag', (body: Buffer) => `W/"${body.length}-${crc32(body)}"`);
-  app.use(compression());
   if (before) app.use(before);
-  app.use(helmet());
+  // The rest of Helmet's headers are for pages, and would cost a phone half a kilobyte an answer.
+  app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions());
 
   const endpoints = features.flatMap((feature) => feature.endpoints ?? []);
   const readJson = express.json({ limit: '100kb' });
@@ -28,6 +27,7 @@ export function createApp(
     const { method, path } = endpoint.route;
     app[method](path, method === 'get' ? [] : readJson, serveEndpoint(services, gate, endpoint));
   }
+  app.use(helmet());
   for (const feature of features) feature.pages?.(app, services);
 
   app.get('/health', async (_request, response) => {

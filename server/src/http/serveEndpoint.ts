@@ -10,6 +10,7 @@ import { Refusal } from '../runtime/refusal';
 import type { Endpoint } from './endpoint';
 import type { FloodLimits } from './floodLimit';
 import { answerOnce } from './idempotency';
+import { sendJson } from './sendJson';
 
 /** What stands between a caller and the features, over HTTP and sockets alike. */
 export interface Gate extends FloodLimits {
@@ -51,9 +52,8 @@ export function serveEndpoint(
       keyed ? answerOnce(services, keyed, answerIn) : inTransaction(services, answerIn);
     const answer = await (isRead ? answerIn(readContext(services)) : write());
     response
-      .setHeader('Content-Type', 'application/json; charset=utf-8')
       .setHeader('Cache-Control', isRead ? 'private, no-cache' : 'no-store')
-      .setHeader('Server-Time', services.clock.now().getTime())
-      .send(Buffer.from(answer));
+      .setHeader('Server-Time', services.clock.now().getTime());
+    sendJson(request, response, answer);
   };
 }

@@ -72,7 +72,7 @@ export function OpenSeatsField(props: Props) {
 }
 
 /** Each end pushes the other along, so the range is never upside down. */
-export function LevelRangeField({ value, onChange }: BoundField<LevelRange>) {
+function LevelRangeField({ value, onChange }: BoundField<LevelRange>) {
   const { levelMin, levelMax } = value;
   return (
     <Stack gap="none">

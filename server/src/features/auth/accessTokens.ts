@@ -1,41 +1,20 @@
-import { webcrypto } from 'node:crypto';
-import { jwtVerify, SignJWT } from 'jose';
-import { LRUCache } from 'lru-cache';
+import { MINUTE } from '@bwalo/core/rules/time';
+import { createSigner, createVerifier } from 'fast-jwt';
 import type { Config } from '../../config';
 
 type Secret = Pick<Config, 'tokenSecret'>;
 
-const signingKeys = new LRUCache<string, Promise<webcrypto.CryptoKey>>({
-  max: 10,
-  memoMethod: (secret) =>
-    webcrypto.subtle.importKey(
-      'raw',
-      Buffer.from(secret),
-      { name: 'HMAC', hash: 'SHA-256' },
-      false,
-      ['sign', 'verify'],
-    ),
-});
+export const signAccessToken = ({ tokenSecret: key }: Secret, sub: string): string =>
+  createSigner({ key, sub, algorithm: 'HS256', expiresIn: 15 * MINUTE })({});
 
-// Checking a signature costs more than most queries, and a phone sends one token for 15 minutes.
-const checked = new LRUCache<string, { sub?: string; exp?: number }>({ max: 20_000 });
-
-export const signAccessToken = async ({ tokenSecret }: Secret, userId: string): Promise<string> =>
-  new SignJWT()
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(userId)
-    .setIssuedAt()
-    .setExpirationTime('15m')
-    .sign(await signingKeys.memo(tokenSecret));
+const verifiers = new Map<string, (token: string) => { sub: string }>();
 
 /** The id of the player that a genuine, unexpired token was given to. */
-export async function readAccessToken({ tokenSecret }: Secret, token: string) {
-  const cacheKey = `${token} ${tokenSecret}`;
-  let claims = checked.get(cacheKey);
-  if (!claims) {
-    const key = await signingKeys.memo(tokenSecret);
-    claims = (await jwtVerify(token, key, { algorithms: ['HS256'] }).catch(() => null))?.payload;
-    checked.set(cacheKey, claims);
+export function readAccessToken({ tokenSecret: key }: Secret, token: string): string | undefined {
+  if (!verifiers.has(key)) verifiers.set(key, createVerifier({ key, algorithms: ['HS256'] }));
+  try {
+    return verifiers.get(key)?.(token).sub;
+  } catch {
+    return undefined;
   }
-  return claims?.exp && claims.exp * 1000 > Date.now() ? claims.sub : undefined;
 }

@@ -8,7 +8,7 @@ export const signedOut = () => new Refusal('unauthorized', 'Sign in to continue.
 export const suspended = () => new Refusal('suspended', 'This account is suspended.');
 
 export async function identify(services: Services, accessToken: string): Promise<Viewer> {
-  const userId = await readAccessToken(services.config, accessToken);
+  const userId = readAccessToken(services.config, accessToken);
   if (!userId) throw signedOut();
   return readViewer(services, userId);
 }

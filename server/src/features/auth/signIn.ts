@@ -19,9 +19,9 @@ const stored = (tx: Tx, refreshToken: string) => keyedHash(tx, 'stored', refresh
 
 const holding = (hash: string) => [{ tokenHash: hash }, { previousHash: hash }];
 
-const tokensFor = async (tx: Tx, playerId: string, refreshToken: string): Promise<Tokens> => ({
+const tokensFor = (tx: Tx, playerId: string, refreshToken: string): Tokens => ({
   playerId,
-  accessToken: await signAccessToken(tx.config, playerId),
+  accessToken: signAccessToken(tx.config, playerId),
   refreshToken,
 });
 

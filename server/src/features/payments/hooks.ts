@@ -2,7 +2,7 @@ import { defineHook } from '../../runtime/hook';
 import type { Share } from './Share';
 
 /** Fires under the bill's lock before a share is acted on, so that a missed deadline can end it. */
-export const beforeShareChanges = defineHook<Share>();
+export const beforeShareChanges = defineHook<Pick<Share, 'subjectType' | 'subjectId'>>();
 
 /** Paid by wallet, paid in cash or waived by its payee. */
 export const shareSettled = defineHook<Share>();

@@ -1,3 +1,4 @@
+import { id } from '@bwalo/core/api/fields';
 import type { Player, playerRoutes } from '@bwalo/core/api/players';
 import type { Input, PageQuery } from '@bwalo/core/api/route';
 import sql, { empty, type Sql } from 'sql-template-tag';
@@ -41,11 +42,27 @@ export async function pageOfPlayers(ctx: PlayerCtx, condition: Sql, { cursor, li
   );
 }
 
-export function searchPlayers(ctx: PlayerCtx, input: Input<typeof playerRoutes.search>) {
-  const condition = input.q
-    ? sql`${matchesWords(sql`u.search_name`, input.q)} AND NOT ${blockBetween(sql`u.id`, ctx.me.id)}`
-    : sql`u.id IN (SELECT target_id FROM follows WHERE follower_id = ${ctx.me.id})`;
-  return pageOfPlayers(ctx, sql`u.suspended_at IS NULL AND ${condition}`, input);
+export async function searchPlayers(ctx: PlayerCtx, input: Input<typeof playerRoutes.search>) {
+  const { q, cursor, limit } = input;
+  if (!q) {
+    const isFollowed = sql`u.id IN (SELECT target_id FROM follows WHERE follower_id = ${ctx.me.id})`;
+    return pageOfPlayers(ctx, sql`u.suspended_at IS NULL AND ${isFollowed}`, input);
+  }
+  // Newest first: in name order, a search for Zikomo would read past everyone before Z.
+  const before = readCursor(cursor, id);
+  const rows = await selectRows<Player>(
+    ctx,
+    sql`SELECT ${playerColumns(ctx.me.id)} FROM users u
+        WHERE ${matchesWords(sql`u.search_name`, q)} AND u.city IS NOT NULL AND u.suspended_at IS NULL
+          AND u.id <> ALL(${blockedWith(ctx.me.id)}) ${before ? sql`AND u.id < ${before}` : empty}
+        ORDER BY u.id DESC ${pageLimit(limit)}`,
+  );
+  return toPage(
+    rows,
+    limit,
+    (player) => player.id,
+    (player) => player,
+  );
 }
 
 export async function getPlayer(ctx: PlayerCtx, { id }: { id: string }): Promise<Player> {

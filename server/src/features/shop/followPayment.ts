@@ -5,11 +5,13 @@ import type { Share } from '../payments/Share';
 import { lockOrder } from './release';
 import { takeStep } from './steps';
 
-const orderOf = async (tx: Tx, share: Share) =>
+type Subject = Pick<Share, 'subjectType' | 'subjectId'>;
+
+const orderOf = async (tx: Tx, share: Subject) =>
   share.subjectType === 'order' ? lockOrder(tx, share.subjectId) : undefined;
 
 /** Money that comes after the deadline then finds nothing owed, however late due work is. */
-export async function judgeDeadline(tx: Tx, share: Share): Promise<void> {
+export async function judgeDeadline(tx: Tx, share: Subject): Promise<void> {
   await orderOf(tx, share);
 }
 

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Link } from '@bwalo/core/api/activity';
 import { planShares } from '@bwalo/core/rules/shares';
 import { morningAfter } from '@bwalo/core/rules/time';
@@ -80,7 +81,7 @@ async function reviseDebt(tx: Tx, bill: Bill, debt: Debt, shares: Share[]): Prom
       await tx.db.delete(Share, { id: share.id });
       return;
     }
-    await changeShare(tx, share, {
+    const terms = {
       description: bill.description,
       priceMwk,
       guestName,
@@ -91,7 +92,9 @@ async function reviseDebt(tx: Tx, bill: Bill, debt: Debt, shares: Share[]): Prom
       // A link that went to a mistyped number stops working.
       ...(share.guestPhone &&
         share.guestPhone !== guestPhone && { payToken: newPayToken(), askedAt: null }),
-    });
+    };
+    if (!isDeepStrictEqual({ ...share }, { ...share, ...terms }))
+      await changeShare(tx, share, terms);
   }
   await rebalance(tx, shares);
 }

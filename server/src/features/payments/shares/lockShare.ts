@@ -6,7 +6,10 @@ import { Share } from '../Share';
 
 /** Takes the lock on the share's bill, then reads the share as it now stands. */
 export async function lockShare(tx: Tx, where: { id: string } | { payToken: string }) {
-  const seen = await tx.db.findOneBy(Share, where);
+  const seen = await tx.db.findOne(Share, {
+    where,
+    select: { subjectId: true, subjectType: true },
+  });
   if (seen) {
     await lock(tx, seen.subjectId);
     await beforeShareChanges.fire(tx, seen);

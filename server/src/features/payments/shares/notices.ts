@@ -1,9 +1,9 @@
 import sql from 'sql-template-tag';
+import { selectRow } from '../../../db/query';
 import type { Tx } from '../../../runtime/context';
 import { type Notice, notify } from '../../activity/notify';
 import type { Share } from '../Share';
 import { hasGuestPayee, hasGuestPayer } from './actions';
-import { findNamedShare } from './views';
 
 type ShareNotice = Pick<Notice, 'kind' | 'title' | 'alert'> & {
   detail?: string;
@@ -11,16 +11,21 @@ type ShareNotice = Pick<Notice, 'kind' | 'title' | 'alert'> & {
   byOther?: boolean;
 };
 
+async function otherParty(tx: Tx, share: Share, than: 'payer' | 'payee'): Promise<Notice['actor']> {
+  const [id, isGuest] =
+    than === 'payer'
+      ? [share.payeeId, hasGuestPayee(share)]
+      : [share.payerId, hasGuestPayer(share)];
+  return isGuest
+    ? { id: null, name: share.guestName ?? '' }
+    : selectRow(tx, sql`SELECT id, name FROM users WHERE id = ${id}`);
+}
+
 async function tell(tx: Tx, share: Share, whom: 'payer' | 'payee', notice: ShareNotice) {
-  const { payerName, payeeName } = await findNamedShare(tx, sql`s.id = ${share.id}`);
-  const other =
-    whom === 'payer'
-      ? { id: hasGuestPayee(share) ? null : share.payeeId, name: payeeName }
-      : { id: hasGuestPayer(share) ? null : share.payerId, name: payerName };
   await notify(tx, [whom === 'payer' ? share.payerId : share.payeeId], {
     detail: share.description,
     ...notice,
-    actor: notice.byOther ? other : undefined,
+    actor: notice.byOther ? await otherParty(tx, share, whom) : undefined,
     link: { type: 'share', id: share.id },
   });
 }

@@ -13,7 +13,7 @@ import { askAgainLater } from './progress';
  */
 export const applyOutcome = (services: Services, reference: string, outcome: Outcome | null) =>
   inTransaction(services, async (tx) => {
-    const seen = await tx.db.findOneBy(Transfer, { reference });
+    const seen = await tx.db.findOne(Transfer, { where: { reference }, select: { shareId: true } });
     if (!seen) return;
     const share = await lockShare(tx, { id: seen.shareId });
     const transfer = await tx.db.findOneByOrFail(Transfer, { reference });
