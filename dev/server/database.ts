@@ -14,14 +14,14 @@ export function devDatabaseUrl(): string {
 export const withName = (url: string, name: string) =>
   Object.assign(new URL(url), { pathname: `/${name}` }).href;
 
-async function run(url: string, statement: string): Promise<void> {
+export async function runSql(url: string, statement: string): Promise<void> {
   const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
-  await run(url, 'SELECT 1').catch((error: pg.DatabaseError) => {
+  await runSql(url, 'SELECT 1').catch((error: pg.DatabaseError) => {
     const { host, pathname } = new URL(url);
     if (error.code !== NO_SUCH_DATABASE) {
       const cause = error.message || error.code;
@@ -30,7 +30,7 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
       );
     }
     const name = pg.escapeIdentifier(decodeURIComponent(pathname.slice(1)));
-    return run(withName(url, 'postgres'), `CREATE DATABASE ${name}`);
+    return runSql(withName(url, 'postgres'), `CREATE DATABASE ${name}`);
   });
 }
 
@@ -38,6 +38,6 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
 export async function createScratchDatabase(template = 'template0') {
   const name = `bwalo_scratch_${randomBytes(6).toString('hex')}`;
   const url = withName(devDatabaseUrl(), name);
-  await run(withName(url, 'postgres'), `CREATE DATABASE ${name} TEMPLATE ${template}`);
-  return { url, drop: () => run(withName(url, 'postgres'), `DROP DATABASE ${name} WITH (FORCE)`) };
+  await runSql(withName(url, 'postgres'), `CREATE DATABASE ${name} TEMPLATE ${template}`);
+  return { url, drop: () => runSql(withName(url, 'postgres'), `DROP DATABASE ${name} WITH (FORCE)`) };
 }
