@@ -9,7 +9,7 @@ import type { Clock } from '@bwalo/server/runtime/context';
 import type pg from 'pg';
 
 export const BEHAVIOURS = ['normal', 'waiting', 'decline', 'no_callback', 'lost_reply'] as const;
-type Behaviour = (typeof BEHAVIOURS)[number];
+export type Behaviour = (typeof BEHAVIOURS)[number];
 
 interface Movement extends TransferRequest {
   kind: 'collect' | 'payout';
