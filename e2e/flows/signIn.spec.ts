@@ -1,3 +1,4 @@
+import { DAY, later } from '@bwalo/core/rules/time';
 import { button, expect, field, test, text } from '../support/fixtures';
 import { askForCode, fillProfile, latestCode, proveNumber } from '../support/steps';
 
@@ -76,4 +77,27 @@ test('a player moves their wallet to another network', async ({ server, openApp 
   await proveNumber(page, server, '+265881234567');
   await expect(text(page, 'TNM Mpamba')).toBeVisible();
   await expect(text(page, '0881 23 45 67')).toBeVisible();
+});
+
+test('a deleted account leaves "Deleted player" in past matches, and its number starts afresh', async ({
+  server,
+  openApp,
+}) => {
+  const [organiser, leaver] = await server.newFour();
+  const start = later(new Date().setSeconds(0, 0), -DAY).toISOString();
+  const { id } = await server.newMatch(organiser, [leaver], { start });
+  const page = await openApp(leaver, 'settings');
+  await button(page, 'Delete account').click();
+  await expect(text(page, 'MWK 10,000')).toBeVisible();
+  await button(page, 'Delete my account').click();
+  await button(page, 'Delete for good').click();
+  await expect(field(page, 'Phone number')).toBeVisible();
+
+  const match = await openApp(organiser, `match/${id}`);
+  await expect(text(match.getByRole('group', { name: 'Team A' }), 'Deleted player')).toBeVisible();
+  await expect(match.getByText('Kondwani')).toHaveCount(0);
+
+  await server.advance(30_000);
+  await proveNumber(page, server, leaver.phone);
+  await expect(text(page, 'Set up your profile')).toBeVisible();
 });
