@@ -28,13 +28,16 @@ const orBlank = <Value extends string>(
     .transform((value) => value || undefined)
     .optional();
 
+// A bare + in a query string arrives as a space.
+const ageBand = rankingFilter.shape.ageBand.or(z.literal('50 ').transform(() => '50+' as const));
+
 export const rankingRoutes = {
   list: route('get', '/rankings', {
     summary: "Players with five confirmed matches, best first, and the viewer's own place",
     input: pageQuery.extend({
       city: orBlank(rankingFilter.shape.city, 'Choose a city or town from the list.'),
       gender: orBlank(rankingFilter.shape.gender, 'A gender is male or female.'),
-      ageBand: orBlank(rankingFilter.shape.ageBand, `The age bands are ${AGE_BANDS.join(', ')}.`),
+      ageBand: orBlank(ageBand, `The age bands are ${AGE_BANDS.join(', ')}.`),
     }),
     output: pageOf(rankedPlayer).extend({
       total: z.int(),

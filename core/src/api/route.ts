@@ -55,13 +55,18 @@ export const nothing = z.object({});
 
 export const PAGE_SIZE = 20;
 
+const PAGE_MESSAGE = 'A page holds 1 to 100 items.';
+
 export const pageQuery = z.object({
   cursor: z.string().max(600).optional(),
-  limit: z.coerce
-    .number<number>('A page holds 1 to 100 items.')
-    .int()
-    .min(1)
-    .max(100)
+  limit: z
+    .union(
+      [
+        z.coerce.number<number>(PAGE_MESSAGE).int().min(1).max(100),
+        z.literal('').transform(() => PAGE_SIZE),
+      ],
+      PAGE_MESSAGE,
+    )
     .default(PAGE_SIZE),
 });
 export type PageQuery = z.output<typeof pageQuery>;
