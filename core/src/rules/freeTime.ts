@@ -1,4 +1,5 @@
-import { DAY, dayOf, type Instant, MINUTE, timeOf, toMs } from './time';
+import { ADULT_AGE, birthYearAt } from './age';
+import { DAY, type Instant, MINUTE, minutesBetween, timeOf, toMs } from './time';
 
 export interface Span {
   from: Instant;
@@ -9,8 +10,7 @@ const SHORTEST_WINDOW = 30 * MINUTE;
 export const LONGEST_WINDOW = DAY;
 const DAYS_AHEAD = 30;
 
-export const minutesIn = ({ from, to }: Span): number =>
-  Math.ceil((toMs(to) - toMs(from)) / MINUTE);
+export const minutesIn = ({ from, to }: Span): number => Math.ceil(minutesBetween(from, to));
 
 /** The time that all these spans share. Spans that only touch share none. */
 export function overlapOf(...spans: [Span, ...Span[]]): { from: number; to: number } | undefined {
@@ -34,8 +34,7 @@ export function faultInWindow(
   }
 }
 
-/** Age is this year less the birth year, as in the rankings. */
-export const lastAdultBirthYear = (now: Instant): number => Number(dayOf(now).slice(0, 4)) - 18;
+export const lastAdultBirthYear = (now: Instant): number => birthYearAt(ADULT_AGE, now);
 
 export const formatHours = ({ from, to }: Span): string => `${timeOf(from)}–${timeOf(to)}`;
 

@@ -1,4 +1,15 @@
-import { addDays, atMalawiTime, DAY, dayOf, HOUR, type Instant, later, MINUTE, toMs } from './time';
+import {
+  addDays,
+  atMalawiTime,
+  DAY,
+  dayOf,
+  HOUR,
+  type Instant,
+  later,
+  MINUTE,
+  minutesBetween,
+  toMs,
+} from './time';
 
 export const HOLD_MINUTES = 10;
 export const LONGEST_BOOKING_MIN = 240;
@@ -35,7 +46,7 @@ export interface Span<At extends Instant = Instant> {
 export const USUAL_HOURS: Hours = { opens: '06:00', closes: '22:00' };
 export const USUAL_TIMETABLE: Timetable = { slotMin: 60, week: WEEKDAYS.map(() => USUAL_HOURS) };
 
-export const minutesIn = ({ start, end }: Span): number => (toMs(end) - toMs(start)) / MINUTE;
+export const minutesIn = ({ start, end }: Span): number => minutesBetween(start, end);
 
 export const overlap = (one: Span<number>, other: Span<number>): boolean =>
   one.start < other.end && other.start < one.end;

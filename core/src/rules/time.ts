@@ -16,6 +16,9 @@ const MALAWI_OFFSET = 2 * HOUR;
 export const toMs = (instant: Instant): number => new Date(instant).getTime();
 export const later = (instant: Instant, ms: number): Date => new Date(toMs(instant) + ms);
 
+export const minutesBetween = (from: Instant, to: Instant): number =>
+  (toMs(to) - toMs(from)) / MINUTE;
+
 /** A date-fns pattern, read off a clock in Malawi whatever zone this machine is in. */
 export const formatInMalawi = (instant: Instant, pattern: string): string =>
   format(new UTCDateMini(toMs(instant) + MALAWI_OFFSET), pattern);

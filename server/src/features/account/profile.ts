@@ -1,5 +1,6 @@
 import { BIRTH_YEAR_MESSAGE, type Me, type meRoutes } from '@bwalo/core/api/me';
 import type { Input } from '@bwalo/core/api/route';
+import { birthYearAt } from '@bwalo/core/rules/age';
 import { searchKey } from '@bwalo/core/rules/text';
 import sql from 'sql-template-tag';
 import { IsNull } from 'typeorm';
@@ -31,8 +32,13 @@ export async function getMe(ctx: PlayerCtx): Promise<Me> {
 
 export async function saveProfile(tx: PlayerTx, input: Input<typeof meRoutes.saveProfile>) {
   const { level, clubId = null, ...profile } = input;
-  const age = tx.now.getUTCFullYear() - profile.birthYear;
-  if (age < YOUNGEST_AGE || age > OLDEST_AGE) throw badField('birthYear', BIRTH_YEAR_MESSAGE);
+  const { birthYear } = profile;
+  if (
+    birthYear > birthYearAt(YOUNGEST_AGE, tx.now) ||
+    birthYear < birthYearAt(OLDEST_AGE, tx.now)
+  ) {
+    throw badField('birthYear', BIRTH_YEAR_MESSAGE);
+  }
   if (clubId && !(await tx.db.existsBy(Club, { id: clubId }))) {
     throw badField('clubId', "We can't find that club.");
   }
