@@ -63,3 +63,38 @@ test('those who paid keep their match and receipt when its organiser goes', asyn
   });
   expect(await payer.call(paymentRoutes.balances, {})).toEqual(SQUARE);
 });
+
+test('afterwards only transfers hold the number, and no table holds the name', async () => {
+  const leaver = await server.newPlayer({ name: 'Tiyamike Zgambo' });
+  const friend = await server.newPlayer();
+  const past = { start: later(server.clock.now(), -DAY).toISOString() };
+  const ask = async (organiser, other) => {
+    const { shares } = await server.newMatch(organiser, [other], past);
+    await organiser.call(paymentRoutes.request, { id: shares[1].id });
+  };
+  await ask(friend, leaver);
+  await ask(friend, { name: 'Tiyamike', phone: leaver.phone });
+  await ask(leaver, { name: 'Yami', phone: server.newPhone() });
+  await server.settle();
+  await leaver.call(meRoutes.remove, {});
+
+  const tablesWith = async (text) => {
+    const { rows } = await server.store.query(
+      `SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND strpos(
+         query_to_xml(format('SELECT t::text FROM %I.%I t', schemaname, tablename), true, true, '')::text, $1) > 0`,
+      [text],
+    );
+    return rows.map(({ tablename }) => tablename);
+  };
+  expect(await tablesWith(leaver.phone)).toEqual(['transfers']);
+  expect(await tablesWith('Tiyamike')).toEqual([]);
+});
+
+test('giving a free match a cost opens no debt for a deleted player', async () => {
+  const [organiser, leaver, friend] = await server.newFour();
+  const start = later(server.clock.now(), -DAY).toISOString();
+  const { id } = await server.newMatch(organiser, [leaver, friend], { start, costMwk: 0 });
+  await leaver.call(meRoutes.remove, {});
+  await organiser.call(matchRoutes.edit, { id, costMwk: 9000 });
+  expect(await organiser.call(paymentRoutes.balances, {})).toMatchObject({ owedToMeMwk: 3000 });
+});

@@ -6,6 +6,7 @@ import { conflict } from '../../runtime/refusal';
 import { getBalances } from '../payments/shares/statements';
 import { User } from '../players/entities';
 import { accountDeleted, checkingDeletion, deletingAccount } from '../players/hooks';
+import { forgetTexts } from '../texts/outbox';
 
 const obstaclesFor = async (ctx: PlayerCtx) => (await checkingDeletion.fire(ctx, ctx.me)).flat();
 
@@ -35,5 +36,6 @@ export async function deleteAccount(tx: PlayerTx): Promise<void> {
   });
   await tx.db.delete(IdempotencyKey, { userId: id });
   await accountDeleted.fire(tx, tx.me);
+  await forgetTexts(tx, tx.me);
   tx.afterCommit(() => tx.io.in(playerRoom(id)).disconnectSockets());
 }

@@ -82,7 +82,7 @@ export async function signOut(tx: Tx, { refreshToken }: { refreshToken: string }
 
 export async function forgetSignIns(tx: Tx, player: { id: string; phone: string }): Promise<void> {
   await tx.db.delete(SignIn, { userId: player.id });
-  await tx.db.delete(OneTimeCode, { phone: player.phone });
+  await tx.db.delete(OneTimeCode, [{ phone: player.phone }, { walletOwnerId: player.id }]);
 }
 
 export const forgetExpired: DueJob = async ({ dataSource: { manager }, clock }) => {

@@ -1,6 +1,7 @@
 import { bookingRoutes } from '@bwalo/core/api/bookings';
 import { matchRoutes } from '@bwalo/core/api/matches';
 import { meRoutes } from '@bwalo/core/api/me';
+import { paymentRoutes } from '@bwalo/core/api/payments';
 import { inIso } from '@bwalo/core/rules/slots';
 import { addDays, DAY, HOUR, later, MINUTE, SECOND, timeOf } from '@bwalo/core/rules/time';
 import { expect, test } from 'vitest';
@@ -238,6 +239,16 @@ test('deleting an account frees its hold and the bookings ahead', async () => {
   await leaver.call(meRoutes.remove, {});
   expect(await takenAt(club)).toEqual(['12:00']);
   expect((await friend.call(matchRoutes.get, { id: matchId })).status).toBe('cancelled');
+});
+
+test("a booker can't delete their account and keep what players paid for the court", async () => {
+  const club = await bookableClub(server);
+  const [leaver, friend] = await server.newFour();
+  const { matchId } = await book(leaver, club.slot('08:00'), [friend]);
+  const { shares } = await friend.call(matchRoutes.get, { id: matchId });
+  await friend.call(paymentRoutes.request, { id: shares[1].id }).then(server.settle);
+  expect(await outcome(leaver.call(meRoutes.remove, {}))).toMatch(/^409 Players have paid you/);
+  expect(await takenAt(club)).toEqual(['08:00']);
 });
 
 test("one player can't take a whole club", async () => {

@@ -3,9 +3,9 @@ import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
 import { gatheringNeeds } from '../activity/hooks';
 import { guestSteppedForward } from '../payments/hooks';
-import { deletingAccount, playerSignedUp } from '../players/hooks';
+import { checkingDeletion, deletingAccount, playerSignedUp } from '../players/hooks';
 import { createMatch } from './create';
-import { leaveAllMatches } from './deletion';
+import { leaveAllMatches, paidBookingsOf } from './deletion';
 import { cancelMatch, editMatch, requestPayment } from './edit';
 import { GuestNumber, Match, Seat } from './entities';
 import { acceptSeat, claimGuestSeats, revealPayingGuest, seatsToAccept } from './guests';
@@ -30,6 +30,7 @@ export const matches: Feature = {
   listeners: [
     playerSignedUp.on(claimGuestSeats),
     guestSteppedForward.on(revealPayingGuest),
+    checkingDeletion.on(paidBookingsOf),
     deletingAccount.on(leaveAllMatches),
     gatheringNeeds.on(seatsToAccept),
   ],

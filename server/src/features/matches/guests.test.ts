@@ -103,3 +103,18 @@ test('a player adds 20 new guest numbers a day', async () => {
   await expect(add()).rejects.toThrow('20 new guest numbers');
   expect((await add(regular)).players).toHaveLength(2);
 });
+
+test("changing a guest's number shows nobody the wallet that paid, which still gets the refund", async () => {
+  const [organiser, other] = await server.newFour();
+  const wallet = { phone: server.newPhone() };
+  const { id, shares } = await server.newMatch(organiser, [{ name: 'Yami' }]);
+  await fetch(shares[1].payUrl, { method: 'POST', body: new URLSearchParams(wallet) });
+  await server.settle();
+  const players = [{ guest: { name: 'Yami', phone: other.phone }, team: 'A', seat: 1 }];
+  await organiser.call(matchRoutes.edit, { id, players });
+  expect(JSON.stringify(await other.call(matchRoutes.get, { id }))).not.toContain(wallet.phone);
+
+  const refund = (await organiser.call(matchRoutes.cancel, { id })).shares.at(-1);
+  await organiser.call(paymentRoutes.request, { id: refund.id }).then(server.settle);
+  expect(await server.movementsOf(wallet)).toEqual(['collect 10000 paid', 'payout 10000 paid']);
+});

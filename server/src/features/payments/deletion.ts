@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { lock, selectRow, selectRows } from '../../db/query';
 import type { Ctx, Tx } from '../../runtime/context';
 import { conflict } from '../../runtime/refusal';
+import { Share } from './Share';
 import { settleShare } from './shares/changeShare';
 import { selectShares } from './shares/views';
 
@@ -11,6 +12,11 @@ const theirs = (id: string) =>
 const unpaidShares = (ctx: Ctx, id: string) =>
   selectShares(ctx, sql`WHERE ${theirs(id)} AND s.settled_at IS NULL ORDER BY s.subject_id`);
 
+const REFUND_OWED = 'You owe someone a refund. Pay it first.';
+
+const owesRefund = (unpaid: Share[], id: string) =>
+  unpaid.some(({ kind, payerId }) => kind === 'refund' && payerId === id);
+
 export async function moneyInTheWay(ctx: Ctx, { id }: { id: string }): Promise<string[]> {
   const isMoving = await selectRow(
     ctx,
@@ -18,12 +24,9 @@ export async function moneyInTheWay(ctx: Ctx, { id }: { id: string }): Promise<s
         WHERE ${theirs(id)} AND t.state = 'open'
           AND t.kind <> CASE WHEN s.payer_id = ${id} THEN 'payout' ELSE 'return' END LIMIT 1`,
   );
-  const owesRefund = (await unpaidShares(ctx, id)).some(
-    ({ kind, payerId }) => kind === 'refund' && payerId === id,
-  );
   return [
     ...(isMoving ? ['A payment to or from you is under way. Wait until it has ended.'] : []),
-    ...(owesRefund ? ['You owe someone a refund. Pay it first.'] : []),
+    ...(owesRefund(await unpaidShares(ctx, id), id) ? [REFUND_OWED] : []),
   ];
 }
 
@@ -35,10 +38,22 @@ export async function holdUnpaidShares(tx: Tx, player: { id: string }): Promise<
 }
 
 export async function waiveUnpaidShares(tx: Tx, { id }: { id: string }): Promise<void> {
-  for (const share of await unpaidShares(tx, id)) await settleShare(tx, share, 'void');
+  const unpaid = await unpaidShares(tx, id);
+  // What the deletion itself has cancelled may have been paid for since the first check.
+  if (owesRefund(unpaid, id)) throw conflict(REFUND_OWED);
+  for (const share of unpaid) await settleShare(tx, share, 'void');
   // An undo would reopen a debt with someone who is gone.
   await selectRows(
     tx,
     sql`UPDATE shares s SET marked_by_id = NULL WHERE ${theirs(id)} AND marked_by_id IS NOT NULL`,
+  );
+}
+
+/** Transfers keep the number: late money returns to it, and the provider's statement shows it. */
+export async function forgetWallets(tx: Tx, { id, phone }: { id: string; phone: string }) {
+  await tx.db.update(Share, { guestPhone: phone }, { guestPhone: null, guestWallet: null });
+  await selectRows(
+    tx,
+    sql`UPDATE shares s SET wallet = NULL WHERE ${theirs(id)} AND payer_id = ${id} AND wallet IS NOT NULL`,
   );
 }

@@ -3,7 +3,7 @@ import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
 import { gatheringNeeds } from '../activity/hooks';
 import { accountDeleted, checkingDeletion, deletingAccount, walletChanged } from '../players/hooks';
-import { holdUnpaidShares, moneyInTheWay, waiveUnpaidShares } from './deletion';
+import { forgetWallets, holdUnpaidShares, moneyInTheWay, waiveUnpaidShares } from './deletion';
 import { addMoneyCommands } from './operator/commands';
 import { servePayLinks } from './payLink/routes';
 import { Share } from './Share';
@@ -42,6 +42,7 @@ export const payments: Feature = {
     checkingDeletion.on(moneyInTheWay),
     deletingAccount.on(holdUnpaidShares),
     accountDeleted.on(waiveUnpaidShares),
+    accountDeleted.on(forgetWallets),
   ],
   commands: addMoneyCommands,
   dueJobs: { transfers: moveDueTransfers, shareReminders: sendDueReminders },

@@ -16,4 +16,4 @@ export const checkingDeletion = defineHook<{ id: string }, string[], Ctx>();
 export const deletingAccount = defineHook<{ id: string; phone: string }, void, PlayerTx>();
 
 /** Fires last, to sweep up the debts and notices that the other listeners have made. */
-export const accountDeleted = defineHook<{ id: string }>();
+export const accountDeleted = defineHook<{ id: string; phone: string }>();

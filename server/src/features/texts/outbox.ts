@@ -23,6 +23,11 @@ export async function withdrawTexts(tx: Tx, aboutId: string): Promise<void> {
   await tx.db.update(Text, { aboutId, sendAt: Not(IsNull()) }, { sendAt: null });
 }
 
+/** Drops the texts to a player and in their name, sent or not. */
+export async function forgetTexts(tx: Tx, { id, phone }: { id: string; phone: string }) {
+  await tx.db.delete(Text, [{ phone }, { causedById: id }]);
+}
+
 export const textsCausedToday = (ctx: Ctx, causedById: string, phone?: string): Promise<number> =>
   ctx.db.countBy(Text, {
     causedById,

@@ -10,7 +10,7 @@ import { Share } from '../Share';
 import { changeShare } from '../shares/changeShare';
 import { returnHeldMoney } from '../transfers/heldMoney';
 import { newPayToken, newShare } from './newShare';
-import { rebalance } from './rebalance';
+import { deletedAmong, rebalance } from './rebalance';
 
 export interface Debt {
   /** A key of the caller's choosing that stays with one person for the life of the bill. */
@@ -89,6 +89,8 @@ async function reviseDebt(tx: Tx, bill: Bill, debt: Debt, shares: Share[]): Prom
       ...(isRefund ? { payeeId: userId } : { payerId: userId }),
       ...(share.settledBy === 'own' && { amountMwk: priceMwk }),
       ...(!isRefund && share.remindersSent === 0 && { remindAt: firstReminder(bill, tx.now) }),
+      // The new number's owner may not be the one who paid.
+      ...(!isRefund && share.guestPhone !== guestPhone && { wallet: null }),
       // A link that went to a mistyped number stops working.
       ...(share.guestPhone &&
         share.guestPhone !== guestPhone && { payToken: newPayToken(), askedAt: null }),
@@ -126,7 +128,12 @@ export async function reviseBill(tx: Tx, bill: Bill): Promise<void> {
     const debt = bill.debts.find((one) => one.debtor === debtor);
     await (debt ? reviseDebt(tx, bill, debt, shares) : endDebt(tx, shares));
   }
-  await openBill(tx, { ...bill, debts: bill.debts.filter(({ debtor }) => !existing.has(debtor)) });
+  const added = bill.debts.filter(({ debtor }) => !existing.has(debtor));
+  const deleted = await deletedAmong(
+    tx,
+    added.map(({ userId }) => userId),
+  );
+  await openBill(tx, { ...bill, debts: added.filter(({ userId }) => !deleted.has(userId)) });
 }
 
 /** Waives what is unpaid and refunds what was paid, for the named debtors or else for all. */

@@ -10,10 +10,26 @@ import { changeShare, settleShare } from '../shares/changeShare';
 import { Transfer } from '../Transfer';
 import { newShare } from './newShare';
 
+/** No new debt runs to or from these players. */
+export async function deletedAmong(
+  tx: Tx,
+  userIds: (string | null)[],
+): Promise<Set<string | null>> {
+  const known = userIds.filter((id) => id !== null);
+  if (known.length === 0) return new Set();
+  const deleted = await tx.db.findBy(User, { id: In(known), deletedAt: Not(IsNull()) });
+  return new Set(deleted.map(({ id }) => id));
+}
+
+async function walletThatPaid(tx: Tx, shares: Share[]): Promise<string | null> {
+  const paid = shares.findLast(({ kind, settledBy }) => kind === 'share' && settledBy === 'wallet');
+  if (!paid?.reference) return null;
+  return (await tx.db.findOneByOrFail(Transfer, { reference: paid.reference })).phone;
+}
+
 /** A top-up runs the same way as the debtor's first share, and a refund runs back. */
 async function addFollowUp(tx: Tx, first: Share, all: Share[], kind: ShareKind, amountMwk: number) {
-  const parties = In([first.payerId, first.payeeId].filter((id) => id !== null));
-  if (await tx.db.existsBy(User, { id: parties, deletedAt: Not(IsNull()) })) return;
+  if ((await deletedAmong(tx, [first.payerId, first.payeeId])).size > 0) return;
 
   const isAhead = first.remindersSent === 0 && !!first.remindAt && first.remindAt > tx.now;
   const remindAt = kind === 'share' && isAhead ? first.remindAt : morningAfter(tx.now);
@@ -22,8 +38,7 @@ async function addFollowUp(tx: Tx, first: Share, all: Share[], kind: ShareKind, 
     payerId: first.payeeId,
     payeeId: first.payerId,
     holdsPayout: false,
-    guestWallet:
-      all.findLast((paid) => paid.kind === 'share' && paid.settledBy === 'wallet')?.wallet ?? null,
+    guestWallet: first.guestName === null ? null : await walletThatPaid(tx, all),
   };
   await insertRows(tx, Share, [{ ...share, ...refundTerms }]);
 }
