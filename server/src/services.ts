@@ -6,6 +6,7 @@ import type { SmsGateway } from './gateways/sms';
 import { createLiveServer } from './http/sockets';
 import type { Clock, Services } from './runtime/context';
 import { createLog } from './runtime/log';
+import { createUnderWay } from './runtime/underWay';
 
 export interface Dependencies {
   config: Config;
@@ -22,12 +23,23 @@ export async function openServices({ config, sms, mobileMoney, clock }: Dependen
   await migrate(dataSource);
 
   const wake = () => undefined;
-  const services: Services = { config, sms, mobileMoney, clock, log, dataSource, io, wake };
+  const underWay = createUnderWay();
+  const services: Services = {
+    config,
+    sms,
+    mobileMoney,
+    clock,
+    log,
+    dataSource,
+    io,
+    wake,
+    finishBeforeStop: underWay.track,
+  };
   for (const wire of features.flatMap((feature) => feature.listeners ?? [])) wire(services);
 
   async function close() {
     await io.of('/').adapter.close();
     await Promise.all([pool.end(), dataSource.destroy()]);
   }
-  return { services, close };
+  return { services, underWay, close };
 }

@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { SECOND } from '@bwalo/core/rules/time';
 import type { RequestHandler } from 'express';
+import pTimeout from 'p-timeout';
 import { features } from './features';
 import { identify } from './features/auth/identify';
 import { createApp } from './http/app';
@@ -19,7 +20,7 @@ interface ServerOptions extends Dependencies {
 }
 
 export async function startServer({ middleware, ...dependencies }: ServerOptions) {
-  const { services, close } = await openServices(dependencies);
+  const { services, underWay, close } = await openServices(dependencies);
   const { config, io, dataSource } = services;
 
   const jobs = new Map(features.flatMap((feature) => Object.entries(feature.dueJobs ?? {})));
@@ -49,6 +50,7 @@ export async function startServer({ middleware, ...dependencies }: ServerOptions
       const cutOff = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE);
       await Promise.all([io.close(), dueWork.stop()]);
       clearTimeout(cutOff);
+      await pTimeout(underWay.idle(), { milliseconds: SHUTDOWN_GRACE, message: false });
       await close();
     },
   };

@@ -1,12 +1,7 @@
 import sql, { join, raw, type Sql } from 'sql-template-tag';
-import { type EntityManager, QueryFailedError } from 'typeorm';
+import type { EntityManager } from 'typeorm';
 
 type EntityClass<Entity = object> = new () => Entity;
-
-const UNIQUE_VIOLATION = '23505';
-
-export const isDuplicate = (error: unknown) =>
-  error instanceof QueryFailedError && 'code' in error && error.code === UNIQUE_VIOLATION;
 
 const statements = new Map<EntityClass, (rows: object[]) => Sql>();
 

@@ -1,7 +1,7 @@
 import { matchRoutes } from '@bwalo/core/api/matches';
 import { meRoutes } from '@bwalo/core/api/me';
 import { DAY, later } from '@bwalo/core/rules/time';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { server } from '#test/serverPerFile';
 
 async function matchInput(player) {
@@ -30,6 +30,26 @@ test('a repeated key gives the first answer and does nothing, even at the same m
   expect((await other.call(matchRoutes.create, input, 'key')).id).not.toBe(answers[0].id);
 });
 
+test('a key does not hide that a code was never sent', async () => {
+  const player = await server.newPlayer();
+  vi.spyOn(server.services.log, 'error').mockReturnValueOnce();
+  vi.spyOn(server.services.sms, 'send').mockRejectedValueOnce(new Error('No credit'));
+  await expect(
+    player.call(meRoutes.sendWalletCode, { phone: server.newPhone() }, 'key'),
+  ).rejects.toThrow("couldn't send");
+});
+
+test.each([
+  ['/matches?cursor=&limit=', 200],
+  ['/matches?limit=101', 400],
+  ['/matches?limit=0', 400],
+  ['/rankings?ageBand=50+', 200],
+])('%s gets %i', async (path, status) => {
+  const { tokens } = await server.newPlayer();
+  const headers = { authorization: `Bearer ${tokens.accessToken}` };
+  expect((await fetch(server.url + path, { headers })).status).toBe(status);
+});
+
 test.each([
   ['{"phone":', 400],
   ['[]', 400],
@@ -56,6 +76,8 @@ test('the OpenAPI document follows from the route declarations', async () => {
 });
 
 test('the migrations make exactly the schema that the entities describe', async () => {
+  // TypeORM's schema reader sends queries side by side on one client, which pg warns of.
+  vi.spyOn(process, 'emitWarning').mockReturnValueOnce();
   const { upQueries } = await server.services.dataSource.driver.createSchemaBuilder().log();
   expect(upQueries.map(({ query }) => query)).toEqual([]);
 });

@@ -22,14 +22,18 @@ export async function answerOnce(
     throw badField('Idempotency-Key', `A key has at most ${MAX_KEY_LENGTH} characters.`);
   }
   const requestHash = hash('sha256', JSON.stringify(request), 'base64url');
+  const run = { isCommitted: false };
   try {
     return await inTransaction(services, async (tx) => {
+      tx.afterCommit(() => (run.isCommitted = true));
       const answer = await write(tx);
       const expiresAt = later(tx.now, KEY_LIFE);
       await insertRows(tx, IdempotencyKey, [{ userId, key, requestHash, answer, expiresAt }]);
       return answer;
     });
   } catch (error) {
+    // The stored key is this request's own, and mustn't hide what failed after the commit.
+    if (run.isCommitted) throw error;
     const first = await services.dataSource.manager.findOneBy(IdempotencyKey, { userId, key });
     if (!first) throw error;
     if (first.requestHash === requestHash) return first.answer;

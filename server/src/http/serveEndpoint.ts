@@ -36,7 +36,7 @@ export function serveEndpoint(
     return me;
   }
 
-  return async (request, response) => {
+  return services.finishBeforeStop(async (request, response) => {
     const me = await admit(request.headers.authorization, request.ip);
     const isRead = route.method === 'get';
     const sent: unknown = isRead
@@ -55,5 +55,5 @@ export function serveEndpoint(
       .setHeader('Cache-Control', isRead ? 'private, no-cache' : 'no-store')
       .setHeader('Server-Time', services.clock.now().getTime());
     sendJson(request, response, answer);
-  };
+  });
 }

@@ -38,7 +38,9 @@ export function serveChatEvents(services: Services, socket: LiveSocket): void {
       }
     }
     return (...args: unknown[]) => {
-      turn = turn.then(() => answer(args[0])).then((given) => args.findLast(isAck)?.(given));
+      turn = turn
+        .then(services.finishBeforeStop(() => answer(args[0])))
+        .then((given) => args.findLast(isAck)?.(given));
     };
   }
 

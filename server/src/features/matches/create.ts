@@ -5,7 +5,7 @@ import { levelRangeAround } from '@bwalo/core/rules/level';
 import { splitCost, splitWays } from '@bwalo/core/rules/split';
 import { DAY, later } from '@bwalo/core/rules/time';
 import sql from 'sql-template-tag';
-import { isDuplicate } from '../../db/insert';
+import { isDuplicate } from '../../db/errors';
 import { insertRows, newId, selectRow } from '../../db/query';
 import type { PlayerTx } from '../../runtime/context';
 import { conflict, limitReached } from '../../runtime/refusal';

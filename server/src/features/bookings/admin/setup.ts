@@ -2,7 +2,7 @@ import type { clubAdminRoutes, ClubSetup } from '@bwalo/core/api/clubAdmin';
 import type { Input } from '@bwalo/core/api/route';
 import { USUAL_TIMETABLE } from '@bwalo/core/rules/slots';
 import { searchKey } from '@bwalo/core/rules/text';
-import { isDuplicate } from '../../../db/insert';
+import { isDuplicate } from '../../../db/errors';
 import type { PlayerCtx, PlayerTx } from '../../../runtime/context';
 import { refreshWatchers } from '../../../runtime/live';
 import { badField, conflict } from '../../../runtime/refusal';

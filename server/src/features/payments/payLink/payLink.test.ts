@@ -1,3 +1,4 @@
+import { playerRoutes } from '@bwalo/core/api/players';
 import { expect, test } from 'vitest';
 import { owedShare } from '#test/owedShare';
 import { server } from '#test/serverPerFile';
@@ -44,4 +45,19 @@ test('names and typing stay text, and a bad number is kept with its error', asyn
 
 test.each(['nothing', '%00'])('the link /pay/%s is not found', async (token) => {
   expect((await fetch(`${server.url}/pay/${token}`)).status).toBe(404);
+});
+
+test("a blocked player's number gets no prompt, and no answer of its own", async () => {
+  const { payUrl, payee, payer } = await owedShare('waiting');
+  const target = await server.newPlayer();
+  await payee.call(playerRoutes.block, { id: target.id });
+  const statuses = [];
+  for (let turn = 0; turn < 4; turn++) statuses.push((await submit(payUrl, target.phone)).status);
+  expect(statuses).toEqual([200, 200, 200, 429]);
+
+  await submit(payUrl, payer.phone);
+  const pageFor = async (phone) => (await submit(payUrl, phone)).text();
+  expect(await pageFor(target.phone)).toBe(await pageFor(server.newPhone()));
+  await server.settle();
+  expect(await server.movementsOf(target)).toEqual([]);
 });
