@@ -213,3 +213,15 @@ test('the operator makes and unmakes an admin, and a deleted account stops being
   await player.call(meRoutes.remove, {});
   expect(await adminIds()).toEqual([]);
 });
+
+test('a club stops taking bookings when its last admin goes, and not before', async () => {
+  const isBookable = async ({ id }) =>
+    (await server.services.dataSource.manager.findOneBy(Club, { id })).bookable;
+  const [shared, lone] = [await bookableClub(server), await bookableClub(server)];
+  const deputy = await server.newPlayer();
+  await ops('club-admin', deputy.phone, shared.id);
+  for (const { admin } of [shared, lone]) await admin.call(meRoutes.remove, {});
+  expect([await isBookable(shared), await isBookable(lone)]).toEqual([true, false]);
+  await ops('club-admin', deputy.phone, shared.id, '--remove');
+  expect(await isBookable(shared)).toBe(false);
+});

@@ -11,10 +11,13 @@ import { notify } from '../../activity/notify';
 import { Club } from '../../clubs/Club';
 import { User } from '../../players/entities';
 
+/** A club with no admin stops taking bookings, since nobody there would see them. */
 export async function leaveClubs(tx: Tx, { id }: { id: string }): Promise<void> {
   await selectRows(
     tx,
-    sql`UPDATE clubs SET admin_ids = array_remove(admin_ids, ${id}) WHERE admin_ids @> ARRAY[${id}::uuid]`,
+    sql`UPDATE clubs SET admin_ids = array_remove(admin_ids, ${id}),
+          bookable = bookable AND cardinality(admin_ids) > 1
+        WHERE admin_ids @> ARRAY[${id}::uuid]`,
   );
 }
 
@@ -48,7 +51,14 @@ async function setAdmin(
   const role = `${isAdmin ? 'an' : 'not an'} admin of ${name}`;
   if (adminIds.includes(player.id) !== isAdmin) {
     const others = adminIds.filter((other) => other !== player.id);
-    await tx.db.update(Club, { id }, { adminIds: isAdmin ? [...others, player.id] : others });
+    await tx.db.update(
+      Club,
+      { id },
+      {
+        adminIds: isAdmin ? [...others, player.id] : others,
+        ...(!isAdmin && others.length === 0 && { bookable: false }),
+      },
+    );
     refreshPlayers(tx, [player.id], ['Me', 'Clubs']);
     await notify(tx, [player.id], {
       kind: 'changed',
