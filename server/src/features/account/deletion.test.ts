@@ -3,10 +3,13 @@ import { authRoutes } from '@bwalo/core/api/auth';
 import { matchRoutes } from '@bwalo/core/api/matches';
 import { meRoutes } from '@bwalo/core/api/me';
 import { paymentRoutes } from '@bwalo/core/api/payments';
+import { playerRoutes } from '@bwalo/core/api/players';
+import { postRoutes } from '@bwalo/core/api/posts';
 import { DAY, later } from '@bwalo/core/rules/time';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { owedShare } from '#test/owedShare';
 import { server } from '#test/serverPerFile';
+import { openSocket } from '../../../../dev/server/openSocket';
 
 const SQUARE = { owedToMeMwk: 0, iOweMwk: 0 };
 
@@ -97,4 +100,27 @@ test('giving a free match a cost opens no debt for a deleted player', async () =
   await leaver.call(meRoutes.remove, {});
   await organiser.call(matchRoutes.edit, { id, costMwk: 9000 });
   expect(await organiser.call(paymentRoutes.balances, {})).toMatchObject({ owedToMeMwk: 3000 });
+});
+
+test('four players who all owe each other can delete at the same moment', async () => {
+  const four = await server.newFour();
+  for (const organiser of four) {
+    for (const other of four.filter((one) => one !== organiser)) {
+      for (const costMwk of [0, 1000]) await server.newMatch(organiser, [other], { costMwk });
+    }
+  }
+  const answers = await Promise.all(four.map((player) => player.call(meRoutes.remove, {})));
+  expect(answers).toEqual([{}, {}, {}, {}]);
+});
+
+test("a follower's open app hears that a deleted player's posts have gone", async () => {
+  const [author, reader] = await server.newFour();
+  await author.call(postRoutes.create, { text: 'Good game', photoUrls: [] });
+  await reader.call(playerRoutes.follow, { type: 'user', id: author.id });
+  const socket = await openSocket(server.url, reader.tokens.accessToken);
+  onTestFinished(() => void socket.close());
+  const heard = [];
+  socket.on('changed', (topics) => heard.push(...topics));
+  await author.call(meRoutes.remove, {});
+  await vi.waitFor(() => expect(heard).toContain('Posts'), { timeout: 20_000 });
 });

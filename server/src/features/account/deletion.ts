@@ -1,4 +1,5 @@
 import { DELETED_PLAYER_NAME } from '@bwalo/core/rules/text';
+import { lock } from '../../db/query';
 import { IdempotencyKey } from '../../http/IdempotencyKey';
 import type { PlayerCtx, PlayerTx } from '../../runtime/context';
 import { playerRoom } from '../../runtime/live';
@@ -18,6 +19,8 @@ export const previewDeletion = async (ctx: PlayerCtx) => ({
 /** The row stays, without anything personal, so that others' matches, ratings and receipts hold. */
 export async function deleteAccount(tx: PlayerTx): Promise<void> {
   const { id } = tx.me;
+  // Each deletion locks many bills, feature by feature, so two at once would deadlock.
+  await lock(tx, 'account deletion');
   const [obstacle] = await obstaclesFor(tx);
   if (obstacle) throw conflict(obstacle);
 

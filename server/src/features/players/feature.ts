@@ -3,7 +3,7 @@ import { endpoint } from '../../http/endpoint';
 import type { Feature } from '../../runtime/feature';
 import { getPlayer, searchPlayers } from './directory';
 import { Block, Follow, User } from './entities';
-import { deletingAccount } from './hooks';
+import { accountDeleted } from './hooks';
 import { block, follow, forgetRelations, listBlocked, unblock, unfollow } from './relations';
 
 export const players: Feature = {
@@ -17,5 +17,5 @@ export const players: Feature = {
     endpoint(playerRoutes.block, block),
     endpoint(playerRoutes.unblock, unblock),
   ],
-  listeners: [deletingAccount.on(forgetRelations)],
+  listeners: [accountDeleted.on(forgetRelations)],
 };

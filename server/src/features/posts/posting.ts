@@ -3,7 +3,7 @@ import type { Input } from '@bwalo/core/api/route';
 import { DAY, later } from '@bwalo/core/rules/time';
 import sql from 'sql-template-tag';
 import { MoreThan } from 'typeorm';
-import { insertIfNew, lock, newId, selectRow } from '../../db/query';
+import { insertIfNew, lock, newId, selectRow, selectRows } from '../../db/query';
 import type { PlayerTx, Tx } from '../../runtime/context';
 import { refreshPlayers, refreshWatchers } from '../../runtime/live';
 import { badField, conflict, forbidden, limitReached, notFound } from '../../runtime/refusal';
@@ -14,7 +14,10 @@ import { Post } from './Post';
 
 const POSTS_A_DAY = 50;
 
-async function refreshReaders(tx: Tx, { sourceId, authorId }: Post): Promise<void> {
+async function refreshReaders(
+  tx: Tx,
+  { sourceId, authorId }: Pick<Post, 'sourceId' | 'authorId'>,
+): Promise<void> {
   const followers = await selectRow<{ ids: string[] | null }>(
     tx,
     sql`SELECT json_agg(follower_id) AS ids FROM follows WHERE target_id = ${sourceId}`,
@@ -68,5 +71,10 @@ export async function deletePost(tx: PlayerTx, { id }: { id: string }): Promise<
 
 /** Media deletes the photos, as it does all of the account's uploads. */
 export async function forgetPosts(tx: Tx, { id }: { id: string }): Promise<void> {
-  await tx.db.delete(Post, { authorId: id });
+  const sources = await selectRows<{ sourceId: string }>(
+    tx,
+    sql`WITH gone AS (DELETE FROM posts WHERE author_id = ${id} RETURNING source_id)
+        SELECT DISTINCT source_id AS "sourceId" FROM gone`,
+  );
+  for (const { sourceId } of sources) await refreshReaders(tx, { sourceId, authorId: id });
 }
