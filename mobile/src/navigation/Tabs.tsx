@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { colours, radius, shadows, space } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { Icon } from '@/shared/Icon';
 import { Text } from '@/shared/Text';
 import { Touchable } from '@/shared/Touchable';
@@ -9,6 +10,7 @@ import { tabs } from './routes';
 const Tab = createBottomTabNavigator();
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const paddingHorizontal = useIsNarrow() ? 10 : 14;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {tabs.map(({ name, icon, activeIcon }, index) => {
@@ -23,7 +25,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
-            <View style={[styles.indicator, isActive && styles.active]}>
+            <View style={[styles.indicator, { paddingHorizontal }, isActive && styles.active]}>
               <Icon name={isActive ? activeIcon : icon} size={24} colour={colour} />
             </View>
             <Text
@@ -62,7 +64,6 @@ const styles = StyleSheet.create({
   },
   tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
   indicator: {
-    paddingHorizontal: 14,
     paddingVertical: 3,
     borderRadius: radius.card,
     overflow: 'hidden',

@@ -1,6 +1,7 @@
 import { initials } from '@bwalo/core/rules/text';
 import { StyleSheet, View } from 'react-native';
 import { avatarColours, colours, radius } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -34,6 +35,11 @@ export function Avatar({ name, size = 40, ringed }: Props) {
       </Text>
     </View>
   );
+}
+
+/** For a crowded row, where a narrow phone needs the room for words and amounts. */
+export function AvatarIfRoom({ name }: { name: string }) {
+  return useIsNarrow() ? null : <Avatar name={name} />;
 }
 
 export function AvatarStack({ names, size = 32 }: { names: (string | null)[]; size?: number }) {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { colours, radius, shadows, space } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { Icon, type IconName } from './Icon';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
@@ -15,8 +16,9 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, text, children }: Props) {
+  const isNarrow = useIsNarrow();
   return (
-    <Stack align="center" style={styles.empty}>
+    <Stack align="center" style={!isNarrow && styles.roomy}>
       <View aria-hidden style={styles.drawing}>
         <Svg width={200} height={116} viewBox="0 0 200 116" fill="none">
           <Path d="M36 72a64 64 0 0 1 128 0z" fill={colours.mist} />
@@ -58,7 +60,7 @@ export function EmptyState({ icon, title, text, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  empty: { paddingVertical: space.xl, paddingHorizontal: space.lg },
+  roomy: { paddingVertical: space.xl, paddingHorizontal: space.lg },
   drawing: { alignItems: 'center' },
   badge: {
     position: 'absolute',

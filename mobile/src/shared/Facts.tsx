@@ -11,9 +11,13 @@ export function Facts({ facts }: { facts: Record<string, string | null | undefin
       {Object.entries(facts).map(
         ([label, value]) =>
           !!value && (
-            <Inline key={label} gap="lg" align="flex-start" style={styles.fact}>
+            <Inline key={label} wrap gap="none" align="flex-start" style={styles.fact}>
               <Text colour="muted">{label}</Text>
-              <Text variant="strong" selectable style={styles.value}>
+              <Text
+                variant="strong"
+                selectable
+                style={[styles.value, value.includes(' ') && styles.phrase]}
+              >
                 {value}
               </Text>
             </Inline>
@@ -24,6 +28,8 @@ export function Facts({ facts }: { facts: Record<string, string | null | undefin
 }
 
 const styles = StyleSheet.create({
-  fact: { paddingVertical: space.md },
-  value: { flex: 1, textAlign: 'right' },
+  fact: { columnGap: space.lg, paddingVertical: space.md },
+  value: { flexGrow: 1, textAlign: 'right' },
+  // A phrase wraps beside its label. One long word, such as a reference, moves under it whole.
+  phrase: { flexBasis: 0, minWidth: 0 },
 });

@@ -16,6 +16,7 @@ export interface MenuItem {
 
 interface MenuProps {
   title: string;
+  subtitle?: string;
   items: (MenuItem | false | undefined)[];
   onClose: () => void;
 }
@@ -45,9 +46,9 @@ export function MenuCard({ items, onClose }: Pick<MenuProps, 'items'> & { onClos
 }
 
 /** Things to do. It closes before the chosen one runs. */
-export function MenuSheet({ title, items, onClose }: MenuProps) {
+export function MenuSheet({ title, subtitle, items, onClose }: MenuProps) {
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet {...{ title, subtitle, onClose }}>
       <MenuCard items={items} onClose={onClose} />
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, type Tone, tones } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { Icon, type IconName } from './Icon';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
@@ -15,6 +16,7 @@ interface Props {
 
 /** A tinted remark: a summary, a warning or a prompt. */
 export function Note({ title, text, icon, tone = 'brand', action }: Props) {
+  const isCrowded = useIsNarrow() && !!action;
   const ink = { color: tones[tone].ink };
   return (
     <Inline
@@ -22,7 +24,7 @@ export function Note({ title, text, icon, tone = 'brand', action }: Props) {
       role={tone === 'bad' ? 'alert' : undefined}
       style={[styles.note, { backgroundColor: tones[tone].fill }]}
     >
-      {icon && <Icon name={icon} size={24} tone={tone} />}
+      {icon && !isCrowded && <Icon name={icon} size={24} tone={tone} />}
       <Stack gap="none" grow>
         {!!title && (
           <Text variant={action ? 'strong' : 'heading'} style={ink}>

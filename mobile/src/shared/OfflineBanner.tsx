@@ -21,6 +21,7 @@ const styles = StyleSheet.create({
   banner: {
     marginHorizontal: space.lg,
     marginTop: space.md,
+    marginBottom: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.control,

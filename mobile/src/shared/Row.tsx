@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 interface Props {
   title: string;
   titleColour?: Colour;
+  /** Never cuts the title short, for a sentence whose end matters. */
+  wholeTitle?: boolean;
   detail?: ReactNode;
   leading?: ReactNode;
   /** Shown at the end, as part of what is tapped. */
@@ -22,6 +24,7 @@ interface Props {
 export function Row({
   title,
   titleColour,
+  wholeTitle,
   detail,
   leading,
   trailing,
@@ -33,7 +36,7 @@ export function Row({
     <>
       {leading}
       <Stack gap="none" grow>
-        <Text variant="strong" colour={titleColour} lines={2}>
+        <Text variant="strong" colour={titleColour} lines={wholeTitle ? undefined : 2}>
           {title}
         </Text>
         {!!detail && <Text variant="caption">{detail}</Text>}

@@ -18,6 +18,7 @@ import { Text } from './Text';
 
 interface Props {
   title: string;
+  subtitle?: string;
   onClose: () => void;
   /** Keep a text field's state in a child: state from above arrives late and moves the cursor. */
   children?: ReactNode;
@@ -27,7 +28,7 @@ interface Props {
 }
 
 /** Slides up over the screen for as long as it is mounted. */
-export function Sheet({ title, onClose, children, footer, tall }: Props) {
+export function Sheet({ title, subtitle, onClose, children, footer, tall }: Props) {
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(120));
 
@@ -66,10 +67,13 @@ export function Sheet({ title, onClose, children, footer, tall }: Props) {
           aria-label={title}
           style={[styles.sheet, tall && styles.tall, placement]}
         >
-          <Inline justify="space-between" style={styles.header}>
-            <Text variant="title" role="heading" aria-level={2} lines={2}>
-              {title}
-            </Text>
+          <Inline style={styles.header}>
+            <Stack gap="none" grow>
+              <Text variant="title" role="heading" aria-level={2} lines={2}>
+                {title}
+              </Text>
+              {!!subtitle && <Text colour="muted">{subtitle}</Text>}
+            </Stack>
             <IconButton icon="close" label="Dismiss" onPress={onClose} />
           </Inline>
           {tall ? (

@@ -8,7 +8,7 @@ import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Inline, Stack } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
-import { Text } from './Text';
+import { Text, titleVariantFor } from './Text';
 
 interface Props {
   title: string;
@@ -39,7 +39,7 @@ export function StackScreen({ title, subtitle, actions = [], footer, children }:
           />
         )}
         <Stack gap="none" grow>
-          <Text variant="title" colour="onDark" role="heading" lines={1}>
+          <Text variant={titleVariantFor(title)} colour="onDark" role="heading" lines={2}>
             {title}
           </Text>
           {!!subtitle && (

@@ -105,13 +105,6 @@ export const inputKinds = {
   kwacha: { prefix: 'MWK', inputMode: 'numeric', selectTextOnFocus: true, style: styles.large },
   phone: { inputMode: 'tel', autoComplete: 'tel', placeholder: '0991 23 45 67', icon: 'cellphone' },
   name: { autoCapitalize: 'words', autoCorrect: false },
-  search: {
-    icon: 'magnify',
-    hideLabel: true,
-    autoCorrect: false,
-    returnKeyType: 'search',
-    maxLength: 60,
-  },
   code: {
     inputMode: 'numeric',
     autoComplete: 'one-time-code',

@@ -1,15 +1,20 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { type Colour, colours, radius, shadows, space } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Layout';
 import { Text } from './Text';
 
-function Message({ text, icon, colour }: { text?: string; icon: IconName; colour: Colour }) {
+interface Props extends ToastConfigParams<unknown> {
+  icon: IconName;
+  colour: Colour;
+}
+
+function Message({ text1: text, isVisible, icon, colour }: Props) {
   if (!text) return null;
   return (
-    <Inline role="status" aria-live="polite" style={styles.toast}>
+    <Inline role="status" aria-live="polite" aria-hidden={!isVisible} style={styles.toast}>
       <Icon name={icon} colour={colour} />
       <Text variant="strong">{text}</Text>
     </Inline>
@@ -17,9 +22,9 @@ function Message({ text, icon, colour }: { text?: string; icon: IconName; colour
 }
 
 const config: ToastConfig = {
-  success: ({ text1 }) => <Message text={text1} icon="check-circle" colour="good" />,
-  error: ({ text1 }) => <Message text={text1} icon="alert-circle" colour="bad" />,
-  info: ({ text1 }) => <Message text={text1} icon="information" colour="primary" />,
+  success: (params) => <Message {...params} icon="check-circle" colour="good" />,
+  error: (params) => <Message {...params} icon="alert-circle" colour="bad" />,
+  info: (params) => <Message {...params} icon="information" colour="primary" />,
 };
 
 export function Toasts() {
@@ -34,6 +39,9 @@ export const toast = {
 
 const styles = StyleSheet.create({
   toast: {
+    // Even a short one covers a header's title, instead of leaving stray letters around it.
+    minWidth: '76%',
+    minHeight: 52,
     marginHorizontal: space.lg,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,

@@ -35,6 +35,7 @@ export function ActivityRow({
   return (
     <Row
       title={activity.title}
+      wholeTitle
       detail={
         <>
           {`${activity.detail}\n`}

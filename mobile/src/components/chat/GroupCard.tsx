@@ -6,7 +6,7 @@ import { FeatureCard } from '@/shared/Card';
 import { IconButton } from '@/shared/IconButton';
 import { Inline, Stack } from '@/shared/Layout';
 import { Sheet } from '@/shared/Sheet';
-import { Text } from '@/shared/Text';
+import { Text, titleVariantFor } from '@/shared/Text';
 import { RenameGroupForm } from './RenameGroupForm';
 
 export function GroupCard({ group }: { group: Group }) {
@@ -17,7 +17,7 @@ export function GroupCard({ group }: { group: Group }) {
       <Inline gap="md">
         <Avatar name={group.name} size={56} />
         <Stack gap="none" grow>
-          <Text variant="title" colour="onDark">
+          <Text variant={titleVariantFor(group.name)} colour="onDark">
             {group.name}
           </Text>
           <Text colour="onDarkMuted">{plural(group.members.length, 'member')}</Text>

@@ -1,10 +1,12 @@
 import { formatKwacha } from '@bwalo/core/rules/kwacha';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { FeatureCard } from '@/shared/Card';
 import { Inline, Stack } from '@/shared/Layout';
 import { Text } from '@/shared/Text';
 import { type DiaryDay, freeSlotsOn } from './diaryDay';
 
 export function DayTotals(day: DiaryDay) {
+  const isNarrow = useIsNarrow();
   const bookings = day.entries.filter(({ kind }) => kind === 'booking');
   const slotCount = day.slots.length * day.courts.length;
   const takenCount = slotCount - day.courts.flatMap((court) => freeSlotsOn(court, day)).length;
@@ -21,7 +23,7 @@ export function DayTotals(day: DiaryDay) {
             <Text variant="caption" colour="onDark">
               {label}
             </Text>
-            <Text variant="title" colour="onDark">
+            <Text variant={isNarrow ? 'heading' : 'title'} colour="onDark">
               {value}
             </Text>
           </Stack>

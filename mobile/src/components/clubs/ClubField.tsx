@@ -11,7 +11,7 @@ import { PagedList } from '@/shared/PagedList';
 import { PickerField } from '@/shared/PickerField';
 import { Row } from '@/shared/Row';
 import { Sheet } from '@/shared/Sheet';
-import { inputKinds, TextField } from '@/shared/TextField';
+import { SearchField } from '@/shared/SearchField';
 import { AddClubForm } from './AddClubForm';
 
 interface ChooserProps {
@@ -31,15 +31,7 @@ function ClubChooser({ city, onChange }: ChooserProps) {
       layout="rows"
       list={query ? found : all}
       keyOf={(club) => club.id}
-      header={
-        <TextField
-          label="Search clubs"
-          placeholder="Search clubs"
-          value={text}
-          onChangeText={setText}
-          {...inputKinds.search}
-        />
-      }
+      header={<SearchField label="Search clubs" value={text} onChangeText={setText} />}
       renderItem={(club) => (
         <Row
           title={club.name}

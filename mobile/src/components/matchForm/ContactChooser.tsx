@@ -9,7 +9,7 @@ import { PagedList } from '@/shared/PagedList';
 import { PermissionNote } from '@/shared/PermissionNote';
 import { Row } from '@/shared/Row';
 import { ScrollBody } from '@/shared/ScrollBody';
-import { inputKinds, TextField } from '@/shared/TextField';
+import { SearchField } from '@/shared/SearchField';
 
 interface Reachable {
   name: string;
@@ -60,15 +60,7 @@ export function ContactChooser({ onPick }: { onPick: (contact: Reachable) => voi
       layout="rows"
       list={{ data, refresh }}
       keyOf={(contact) => contact.phone}
-      header={
-        <TextField
-          label="Search contacts"
-          placeholder="Search contacts"
-          value={text}
-          onChangeText={setText}
-          {...inputKinds.search}
-        />
-      }
+      header={<SearchField label="Search contacts" value={text} onChangeText={setText} />}
       renderItem={(contact) => (
         <Row
           title={contact.name}

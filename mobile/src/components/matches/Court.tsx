@@ -10,17 +10,28 @@ import { useMe } from '@/hooks/api/me';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useOpenLink } from '@/navigation/useOpenLink';
 import { Avatar } from '@/shared/Avatar';
+import { IconDisc } from '@/shared/Icon';
 import { Stack } from '@/shared/Layout';
 import { Text } from '@/shared/Text';
 import { Touchable } from '@/shared/Touchable';
 
-function PlayerTag({ player }: { player: MatchPlayer | undefined }) {
+interface Props {
+  match: MatchSummary;
+  /** For the viewer who may put someone in a free seat. */
+  onFillSeat?: () => void;
+}
+
+function PlayerTag({ player, onFillSeat }: { player?: MatchPlayer } & Pick<Props, 'onFillSeat'>) {
   const me = useMe();
   const open = useOpenLink();
   const avatarSize = useIsNarrow() ? 28 : 36;
   const content = (
     <>
-      <Avatar name={player?.name ?? null} size={avatarSize} ringed />
+      {player || onFillSeat ? (
+        <Avatar name={player?.name ?? null} size={avatarSize} ringed />
+      ) : (
+        <IconDisc name="account-outline" size={avatarSize} />
+      )}
       <Stack gap="none" grow>
         <Text variant="strong" colour="onDark" lines={1}>
           {player ? shortNameOf(player, me.id) : 'Free seat'}
@@ -34,8 +45,9 @@ function PlayerTag({ player }: { player: MatchPlayer | undefined }) {
     </>
   );
   const id = player?.name !== DELETED_PLAYER_NAME && player?.userId;
-  return id ? (
-    <Touchable onPress={() => open({ type: 'player', id })} style={styles.tag}>
+  const onPress = player ? id && (() => open({ type: 'player', id })) : onFillSeat;
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.tag}>
       {content}
     </Touchable>
   ) : (
@@ -44,7 +56,7 @@ function PlayerTag({ player }: { player: MatchPlayer | undefined }) {
 }
 
 /** The players on a court seen from above, a team each side of the net. */
-export function Court({ match }: { match: MatchSummary }) {
+export function Court({ match, onFillSeat }: Props) {
   const half = [styles.half, useIsNarrow() && styles.tight];
   return (
     <View style={styles.court}>
@@ -68,8 +80,8 @@ export function Court({ match }: { match: MatchSummary }) {
         const [first, second] = match.players.filter(({ team }) => team === side);
         return (
           <View key={side} role="group" aria-label={`Team ${side}`} style={half}>
-            <PlayerTag player={first} />
-            <PlayerTag player={second} />
+            <PlayerTag player={first} onFillSeat={onFillSeat} />
+            <PlayerTag player={second} onFillSeat={onFillSeat} />
           </View>
         );
       })}

@@ -1,4 +1,4 @@
-import type { Match } from '@bwalo/core/api/matches';
+import type { Match, MatchSummary } from '@bwalo/core/api/matches';
 import { formatKwacha } from '@bwalo/core/rules/kwacha';
 import { isSeated } from '@bwalo/core/rules/openSeats';
 import { plural } from '@bwalo/core/rules/text';
@@ -11,20 +11,20 @@ import { Inline } from '@/shared/Layout';
 import { toast } from '@/shared/toast';
 import { ShareMatchButton } from './ShareMatchButton';
 
-function useMoneyAction(match: Match): ButtonProps | undefined {
+function useMoneyAction(id: string, shares: Match['shares']): ButtonProps | undefined {
   const { run, busy, disabledReason } = useRequestPayment();
   const pay = usePaymentSheet();
 
   async function requestAll() {
-    const result = await run({ id: match.id });
+    const result = await run({ id });
     if (result?.refusals.length) toast.error(result.refusals.join('\n'));
     else if (result) toast.done(`Asked ${plural(result.asked, 'player')}`);
   }
 
-  const toRequest = match.shares.filter(({ actions }) => actions.includes('request')).length;
+  const toRequest = shares.filter(({ actions }) => actions.includes('request')).length;
   if (toRequest > 0)
     return { label: `Request payment (${toRequest})`, onPress: requestAll, busy, disabledReason };
-  const toPay = match.shares.find(({ actions }) => actions.includes('pay'));
+  const toPay = shares.find(({ actions }) => actions.includes('pay'));
   return (
     toPay && {
       label: `${toPay.kind === 'refund' ? 'Refund' : 'Pay'} ${formatKwacha(toPay.amountMwk)}`,
@@ -34,11 +34,17 @@ function useMoneyAction(match: Match): ButtonProps | undefined {
   );
 }
 
-export function MatchFooter({ match }: { match: Match }) {
+interface Props {
+  match: MatchSummary;
+  /** With what can be done to each, which only the whole match tells. */
+  shares?: Match['shares'];
+}
+
+export function MatchFooter({ match, shares = [] }: Props) {
   const me = useMe();
   const join = useJoin(match);
   const isOnOffer = match.isOpen && match.status === 'scheduled' && !isSeated(match, me.id);
-  const mainAction = useMoneyAction(match) ?? (isOnOffer ? join : undefined);
+  const mainAction = useMoneyAction(match.id, shares) ?? (isOnOffer ? join : undefined);
   return (
     <Inline align="flex-start">
       <ShareMatchButton match={match} grow={!mainAction} />

@@ -3,7 +3,7 @@ import { formatKwacha } from '@bwalo/core/rules/kwacha';
 import { formatDay } from '@bwalo/core/rules/time';
 import { useMe } from '@/hooks/api/me';
 import { useOpenLink } from '@/navigation/useOpenLink';
-import { Avatar } from '@/shared/Avatar';
+import { AvatarIfRoom } from '@/shared/Avatar';
 import { Stack } from '@/shared/Layout';
 import { Row } from '@/shared/Row';
 import { Text } from '@/shared/Text';
@@ -28,7 +28,7 @@ export function HistoryRow({ share }: { share: Share }) {
       detail={
         formatDay(share.settledAt ?? share.createdAt) + (share.kind === 'refund' ? ' · refund' : '')
       }
-      leading={<Avatar name={name} />}
+      leading={<AvatarIfRoom name={name} />}
       trailing={
         <Stack gap="none" align="flex-end">
           <Text variant="strong" colour={isPaid ? colour : 'muted'}>

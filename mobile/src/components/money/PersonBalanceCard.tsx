@@ -1,7 +1,7 @@
 import type { PersonBalance } from '@bwalo/core/api/payments';
 import { formatKwacha } from '@bwalo/core/rules/kwacha';
 import { plural } from '@bwalo/core/rules/text';
-import { Avatar } from '@/shared/Avatar';
+import { AvatarIfRoom } from '@/shared/Avatar';
 import { RowCard } from '@/shared/Card';
 import { Row } from '@/shared/Row';
 import { Text } from '@/shared/Text';
@@ -18,7 +18,7 @@ export function PersonBalanceCard({
       <Row
         title={name}
         detail={`${plural(shareCount, 'share')}${notShown}`}
-        leading={<Avatar name={name} />}
+        leading={<AvatarIfRoom name={name} />}
         trailing={<Text variant="heading">{formatKwacha(totalMwk)}</Text>}
       />
       {shares.map((share) => (

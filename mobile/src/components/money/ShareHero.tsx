@@ -1,6 +1,7 @@
 import type { Share } from '@bwalo/core/api/payments';
 import { formatKwacha } from '@bwalo/core/rules/kwacha';
 import { useMe } from '@/hooks/api/me';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { IconDisc } from '@/shared/Icon';
 import { Stack } from '@/shared/Layout';
 import { Text } from '@/shared/Text';
@@ -16,9 +17,10 @@ const DISCS = {
 
 export function ShareHero({ share }: { share: Share }) {
   const isPayer = share.payerId === useMe().id;
+  const isNarrow = useIsNarrow();
   return (
     <Stack gap="sm" align="center" aria-live="polite">
-      <IconDisc size={68} {...DISCS[share.status]} />
+      <IconDisc size={isNarrow ? 48 : 68} {...DISCS[share.status]} />
       <Stack gap="none" align="center">
         <Text variant="display">{formatKwacha(share.amountMwk)}</Text>
         <Text colour="muted" centred>

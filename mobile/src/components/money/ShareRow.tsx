@@ -96,7 +96,8 @@ export function ShareRow({ share, underPerson }: Props) {
       />
       {isMenuOpen && (
         <MenuSheet
-          title={`${name} · ${amount}`}
+          title={name}
+          subtitle={amount}
           items={[
             ...menu,
             { icon: 'receipt-text-outline', label: 'Details', onPress: showDetails },

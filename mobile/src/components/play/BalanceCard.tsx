@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
 import { useBalances } from '@/hooks/api/payments';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { Button } from '@/shared/Button';
 import { FeatureCard } from '@/shared/Card';
 import { Icon } from '@/shared/Icon';
@@ -12,6 +13,7 @@ import { Touchable } from '@/shared/Touchable';
 
 export function BalanceCard() {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const balances = useBalances({}).data;
   const owed = balances ? formatKwacha(balances.owedToMeMwk) : 'MWK …';
   const owing = balances ? formatKwacha(balances.iOweMwk) : 'MWK …';
@@ -22,12 +24,12 @@ export function BalanceCard() {
         onPress={() => navigation.navigate('Money')}
         style={styles.totals}
       >
-        <Inline grow wrap justify="space-between" align="flex-start">
+        <Inline grow wrap justify="space-between">
           <Stack gap="none">
             <Text variant="caption" colour="onDark">
               Owed to you
             </Text>
-            <Text variant="display" colour="onDark">
+            <Text variant={isNarrow ? 'title' : 'display'} colour="onDark">
               {owed}
             </Text>
           </Stack>
@@ -35,7 +37,7 @@ export function BalanceCard() {
             <Text variant="caption" colour="onDark">
               You owe
             </Text>
-            <Text variant="heading" colour="onDark" style={styles.owing}>
+            <Text variant={isNarrow ? 'strong' : 'heading'} colour="onDark">
               {owing}
             </Text>
           </Stack>
@@ -46,7 +48,7 @@ export function BalanceCard() {
         <Button
           grow
           variant="accent"
-          icon="plus"
+          icon={isNarrow ? undefined : 'plus'}
           label="Add match"
           onPress={() => navigation.navigate('MatchForm')}
         />
@@ -63,5 +65,4 @@ export function BalanceCard() {
 
 const styles = StyleSheet.create({
   totals: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  owing: { lineHeight: 36 },
 });

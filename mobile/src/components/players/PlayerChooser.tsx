@@ -1,4 +1,5 @@
 import type { Player } from '@bwalo/core/api/players';
+import { firstName } from '@bwalo/core/rules/text';
 import type { ReactNode } from 'react';
 import { useMatchHabits } from '@/hooks/api/matches';
 import { useMe } from '@/hooks/api/me';
@@ -8,7 +9,7 @@ import { RowCard } from '@/shared/Card';
 import { EmptyState } from '@/shared/EmptyState';
 import { PagedList } from '@/shared/PagedList';
 import { Section } from '@/shared/Section';
-import { inputKinds, TextField } from '@/shared/TextField';
+import { SearchField } from '@/shared/SearchField';
 import { FollowButton } from './FollowButton';
 import { PlayerRow } from './PlayerRow';
 
@@ -35,11 +36,14 @@ export function PlayerChooser({ onPick, excludeIds, extra }: Props) {
     (player) => isFree(player) && !recent.some(({ id }) => id === player.id),
   );
 
+  const taken = found.data?.find(({ id }) => id !== me.id && excludeIds.includes(id));
   const empty = query ? (
     <EmptyState
       icon="account-search-outline"
-      title="Nobody by that name"
-      text="Check the spelling, or try just one of their names."
+      title={taken ? `${firstName(taken.name)} is already in` : 'Nobody by that name'}
+      text={
+        taken ? 'Search for someone else.' : 'Check the spelling, or try just one of their names.'
+      }
     />
   ) : (
     <EmptyState
@@ -55,12 +59,11 @@ export function PlayerChooser({ onPick, excludeIds, extra }: Props) {
       keyOf={(player) => player.id}
       header={
         <>
-          <TextField
+          <SearchField
             label="Search players"
             placeholder="Search by name"
             value={text}
             onChangeText={setText}
-            {...inputKinds.search}
           />
           {extra?.(text)}
           {recent.length > 0 && (

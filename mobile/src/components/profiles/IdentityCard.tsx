@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { Card } from '@/shared/Card';
 import { Inline, Stack } from '@/shared/Layout';
-import { Text } from '@/shared/Text';
+import { Text, titleVariantFor } from '@/shared/Text';
 
 export const PORTRAIT_SIZE = 60;
-const LONG_NAME = 22;
 
 interface Props {
   portrait: ReactNode;
@@ -23,11 +22,7 @@ export function IdentityCard({ portrait, name, detail, action, children }: Props
       <Inline gap="md">
         {portrait}
         <Stack gap="none" grow>
-          <Text
-            variant={name.length > LONG_NAME ? 'heading' : 'title'}
-            role="heading"
-            aria-level={2}
-          >
+          <Text variant={titleVariantFor(name)} role="heading" aria-level={2}>
             {name}
           </Text>
           <Text variant="caption">{detail}</Text>

@@ -51,7 +51,11 @@ export function ProfileCard({ profile }: { profile: Profile }) {
     >
       <Stats
         stats={[
-          { label: 'Matches', value: profile.matchCount, onPress: open('Results') },
+          {
+            label: profile.matchCount === 1 ? 'Match' : 'Matches',
+            value: profile.matchCount,
+            onPress: open('Results'),
+          },
           nationalPosition
             ? { label: 'National', value: `#${groupDigits(nationalPosition)}` }
             : { label: 'Unranked', value: '–' },

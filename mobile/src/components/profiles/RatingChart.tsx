@@ -61,7 +61,7 @@ export function RatingChart({ points }: { points: RatingPoint[] }) {
       <View style={styles.readout}>
         <Row
           title={`${picked.isCorrection ? 'Correction: ' : ''}${describeMove(picked)}`}
-          detail={`${formatDay(picked.at)} · Open match`}
+          detail={`${formatDay(picked.at)} · See match`}
           trailing={<ChangeText change={picked.after - picked.before} />}
           chevron
           onPress={openMatch}

@@ -48,10 +48,10 @@ export function QueuedWriteCard({ write, children }: { write: QueuedWrite; child
       </Inline>
       {children}
       <FieldError message={refusal} />
-      <Inline justify="space-between" wrap>
+      <Inline gap="none" justify="space-between" wrap>
         <Pill tone={tone} label={refusal ? 'Not sent' : whileWaiting} />
         {!wasSent && (
-          <Inline gap="md">
+          <Inline>
             {form && (
               <Button
                 small

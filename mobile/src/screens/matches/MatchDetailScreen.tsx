@@ -1,3 +1,4 @@
+import { isSeated, spotsLeft } from '@bwalo/core/rules/openSeats';
 import { useState } from 'react';
 import { BookingNote } from '@/components/booking/BookingNote';
 import { SeatOffer } from '@/components/find/OpenSeats';
@@ -9,6 +10,7 @@ import { MatchShares, MoneySummary } from '@/components/matches/MatchShares';
 import { useMatchMenu } from '@/components/matches/useMatchMenu';
 import { MatchScore } from '@/components/scores/MatchScore';
 import { useListedMatch, useMatch } from '@/hooks/api/matches';
+import { useMe } from '@/hooks/api/me';
 import { useWatch } from '@/hooks/useWatch';
 import type { ScreenProps } from '@/navigation/screens';
 import { useOpenLink } from '@/navigation/useOpenLink';
@@ -25,8 +27,9 @@ function TournamentLink({ id }: { id: string }) {
   return <MenuCard items={[{ icon: 'trophy-outline', label: 'Tournament', detail, onPress }]} />;
 }
 
-export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>) {
+export function MatchDetailScreen({ route, navigation }: ScreenProps<'MatchDetail'>) {
   const { id } = route.params;
+  const me = useMe();
   const remote = useMatch({ id });
   const match = remote.data;
   const listed = useListedMatch(id);
@@ -34,8 +37,16 @@ export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>) {
   const menu = useMatchMenu(match);
   const [isMenuOpen, setMenuOpen] = useState(false);
   useWatch(id);
+  const canEdit = match?.actions.includes('edit');
+  const edit = () => navigation.navigate('MatchForm', { editing: match });
   // Until the match starts there is no score to enter, so the money comes first.
   const isAhead = summary?.status === 'scheduled';
+  // Find's list holds all that someone who might join would see.
+  const isOfferEnough =
+    remote.error?.code === 'offline' &&
+    !!listed &&
+    spotsLeft(listed) > 0 &&
+    !isSeated(listed, me.id);
 
   return (
     <StackScreen
@@ -48,7 +59,7 @@ export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>) {
           onPress: () => setMenuOpen(true),
         },
       ]}
-      footer={match && <MatchFooter match={match} />}
+      footer={summary && <MatchFooter match={summary} shares={match?.shares} />}
     >
       <ScrollBody onRefresh={remote.refresh}>
         {summary?.status === 'cancelled' && (
@@ -60,7 +71,7 @@ export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>) {
           />
         )}
         {match?.actions.includes('accept') && <GuestInvitation match={match} />}
-        {summary && <Court match={summary} />}
+        {summary && <Court match={summary} onFillSeat={canEdit ? edit : undefined} />}
         {summary && <BookingNote match={summary} />}
         {summary && !isAhead && <MatchScore match={summary} />}
         {match ? (
@@ -69,7 +80,7 @@ export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>) {
           <>
             {!!summary?.shares.length && <MoneySummary match={summary} />}
             {summary && <SeatOffer match={summary} />}
-            <NotLoaded remote={remote} />
+            {!isOfferEnough && <NotLoaded remote={remote} />}
           </>
         )}
         {isAhead && <MatchScore match={summary} />}

@@ -14,6 +14,7 @@ import { useSuggestedMatches } from '@/hooks/api/find';
 import { useMatches } from '@/hooks/api/matches';
 import { useMe } from '@/hooks/api/me';
 import { useBalances } from '@/hooks/api/payments';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNow } from '@/hooks/useNow';
 import { Button } from '@/shared/Button';
 import { ChoiceChips } from '@/shared/Chip';
@@ -30,10 +31,14 @@ export function PlayScreen() {
   const past = useMatches(when === 'past' || count === 0 ? { when: 'past' } : null);
   const others = [useBalances({}), useAttention({}), useSuggestedMatches()];
 
+  const name = firstName(me.name);
+  const hasRoomForHello = name.length <= (useIsNarrow() ? 6 : 8);
   const next = upcoming.data?.find(
     ({ status, start }) => status === 'scheduled' && Date.parse(start) > now,
   );
   const hasOnlyPast = when === 'upcoming' && !!past.data?.length;
+  // Which empty state is true isn't known until the past matches are.
+  const awaitsPast = count === 0 && !past.data && !past.error;
   const tabs = [
     {
       value: 'upcoming',
@@ -44,7 +49,7 @@ export function PlayScreen() {
 
   return (
     <TabScreen
-      title={`Hello, ${firstName(me.name)}`}
+      title={hasRoomForHello ? `Hello, ${name}` : name}
       subtitle={
         next
           ? `Next: ${formatNearDay(next.start, now)} at ${timeOf(next.start)}`
@@ -52,7 +57,7 @@ export function PlayScreen() {
       }
     >
       <PagedList
-        list={when === 'upcoming' ? upcoming : past}
+        list={when === 'past' || awaitsPast ? past : upcoming}
         onRefresh={() => Promise.all(others.map(({ refresh }) => refresh()))}
         keyOf={(match) => match.id}
         renderItem={(match) => <MatchCard match={match} />}

@@ -13,7 +13,7 @@ import { PagedList } from '@/shared/PagedList';
 import type { RemoteList } from '@/shared/remote';
 import { Section } from '@/shared/Section';
 import { StackScreen } from '@/shared/StackScreen';
-import { inputKinds, TextField } from '@/shared/TextField';
+import { SearchField } from '@/shared/SearchField';
 
 function NothingFound({ noun, query }: { noun: string; query: string }) {
   return (
@@ -40,13 +40,12 @@ export function SearchScreen() {
   return (
     <StackScreen title="Search" subtitle="Players and clubs across Malawi">
       <Stack style={styles.controls}>
-        <TextField
+        <SearchField
           label="Search players and clubs"
           placeholder="Search by name"
           value={text}
           onChangeText={setText}
           autoFocus
-          {...inputKinds.search}
         />
         <ChoiceChips options={kinds} value={kind} onChange={setKind} />
       </Stack>

@@ -23,6 +23,12 @@ const CONSEQUENCES = [
       'Your number, profile, posts, messages, photos and listings, and your seats in coming matches.',
   },
   {
+    icon: 'cancel',
+    title: 'What ends',
+    detail:
+      "Tournaments that you organise are cancelled, even running ones, and you stop being any club's admin.",
+  },
+  {
     icon: 'hand-heart-outline',
     title: 'What is waived',
     detail: 'Every unpaid share, whether you owe it or are owed it.',

@@ -28,7 +28,10 @@ const WHEN_EMPTY = {
 export function TournamentsScreen() {
   const navigation = useNavigation();
   const isAdmin = useMe().adminOfClubs.length > 0;
-  const [status, setStatus] = useState<keyof typeof WHEN_EMPTY>('open');
+  const [chosen, setStatus] = useState<keyof typeof WHEN_EMPTY>();
+  const hasNoneOpen = useTournaments({ status: 'open' }).data?.length === 0;
+  const hasOnlyRunning = !!useTournaments(hasNoneOpen ? { status: 'running' } : null).data?.length;
+  const status = chosen ?? (hasOnlyRunning ? 'running' : 'open');
   const list = useTournaments({ status });
   const own = useOwnFixtures({});
   const next = own.data?.items[0];
