@@ -105,6 +105,8 @@ test('a refused write and a failing server', async ({ server, openApp }) => {
   await button(page, 'Play again').click();
   await capture(page, 'large-add-match', { height: 932 });
   await page.context().setOffline(true);
+  await button(page, /^Club:/).click();
+  await button(sheet(page), new RegExp(`^${CLUB}`)).click();
   await button(page, 'Save match').click();
   await friends[0].call(playerRoutes.block, { id: me.id });
   await page.context().setOffline(false);

@@ -10,8 +10,8 @@ import { IconDisc } from '@/shared/Icon';
 import { PagedList } from '@/shared/PagedList';
 import { PickerField } from '@/shared/PickerField';
 import { Row } from '@/shared/Row';
-import { Sheet } from '@/shared/Sheet';
 import { SearchField } from '@/shared/SearchField';
+import { Sheet } from '@/shared/Sheet';
 import { AddClubForm } from './AddClubForm';
 
 interface ChooserProps {

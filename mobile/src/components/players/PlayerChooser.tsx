@@ -8,8 +8,8 @@ import { useSearchText } from '@/hooks/useSearchText';
 import { RowCard } from '@/shared/Card';
 import { EmptyState } from '@/shared/EmptyState';
 import { PagedList } from '@/shared/PagedList';
-import { Section } from '@/shared/Section';
 import { SearchField } from '@/shared/SearchField';
+import { Section } from '@/shared/Section';
 import { FollowButton } from './FollowButton';
 import { PlayerRow } from './PlayerRow';
 

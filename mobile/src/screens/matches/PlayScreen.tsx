@@ -10,6 +10,7 @@ import { OpenAtYourLevel } from '@/components/play/OpenAtYourLevel';
 import { PlayAgain } from '@/components/play/PlayAgain';
 import { UnsentWrites } from '@/components/queue/UnsentWrites';
 import { useAttention } from '@/hooks/api/activity';
+import { useClubs } from '@/hooks/api/clubs';
 import { useSuggestedMatches } from '@/hooks/api/find';
 import { useMatches } from '@/hooks/api/matches';
 import { useMe } from '@/hooks/api/me';
@@ -30,6 +31,8 @@ export function PlayScreen() {
   const count = upcoming.data?.length;
   const past = useMatches(when === 'past' || count === 0 ? { when: 'past' } : null);
   const others = [useBalances({}), useAttention({}), useSuggestedMatches()];
+  // Fetched ahead, so that a first match can be recorded offline.
+  useClubs({});
 
   const name = firstName(me.name);
   const hasRoomForHello = name.length <= (useIsNarrow() ? 6 : 8);

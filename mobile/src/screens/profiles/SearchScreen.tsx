@@ -11,9 +11,9 @@ import { EmptyState } from '@/shared/EmptyState';
 import { Stack } from '@/shared/Layout';
 import { PagedList } from '@/shared/PagedList';
 import type { RemoteList } from '@/shared/remote';
+import { SearchField } from '@/shared/SearchField';
 import { Section } from '@/shared/Section';
 import { StackScreen } from '@/shared/StackScreen';
-import { SearchField } from '@/shared/SearchField';
 
 function NothingFound({ noun, query }: { noun: string; query: string }) {
   return (
