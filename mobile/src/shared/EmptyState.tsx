@@ -16,9 +16,9 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, text, children }: Props) {
-  const isNarrow = useIsNarrow();
+  const paddingVertical = useIsNarrow() ? space.sm : space.xl;
   return (
-    <Stack align="center" style={!isNarrow && styles.roomy}>
+    <Stack align="center" style={[styles.empty, { paddingVertical }]}>
       <View aria-hidden style={styles.drawing}>
         <Svg width={200} height={116} viewBox="0 0 200 116" fill="none">
           <Path d="M36 72a64 64 0 0 1 128 0z" fill={colours.mist} />
@@ -60,7 +60,7 @@ export function EmptyState({ icon, title, text, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  roomy: { paddingVertical: space.xl, paddingHorizontal: space.lg },
+  empty: { paddingHorizontal: space.lg },
   drawing: { alignItems: 'center' },
   badge: {
     position: 'absolute',
