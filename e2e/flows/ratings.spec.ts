@@ -140,13 +140,13 @@ test('a player and a club are found and followed, and the player is reported and
   await chip(page, 'Clubs (1)').click();
   await button(page, /^Mhango Courts/).click();
   await button(page, 'Follow Mhango Courts').click();
-  await expect(button(page, '1 Followers')).toBeVisible();
+  await expect(button(page, '1 Follower')).toBeVisible();
   await button(page, 'Back').click();
 
   await chip(page, 'Players (1)').click();
   await button(page, /^Kondwani Mhango/).click();
   await button(page, 'Follow Kondwani Mhango').click();
-  await button(page, '1 Followers').click();
+  await button(page, '1 Follower').click();
   await expect(text(page, 'Thoko Banda')).toBeVisible();
   await button(page, 'Back').click();
 

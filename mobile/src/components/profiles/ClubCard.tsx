@@ -21,7 +21,11 @@ export function ClubCard({ club }: { club: ClubPage }) {
       <Stats
         stats={[
           { label: 'Players', value: club.playerCount, onPress: open('ClubPlayers') },
-          { label: 'Followers', value: club.followerCount, onPress: open('Followers') },
+          {
+            label: club.followerCount === 1 ? 'Follower' : 'Followers',
+            value: club.followerCount,
+            onPress: open('Followers'),
+          },
         ]}
       />
     </IdentityCard>

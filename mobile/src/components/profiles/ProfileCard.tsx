@@ -59,7 +59,11 @@ export function ProfileCard({ profile }: { profile: Profile }) {
           nationalPosition
             ? { label: 'National', value: `#${groupDigits(nationalPosition)}` }
             : { label: 'Unranked', value: '–' },
-          { label: 'Followers', value: profile.followerCount, onPress: open('Followers') },
+          {
+            label: profile.followerCount === 1 ? 'Follower' : 'Followers',
+            value: profile.followerCount,
+            onPress: open('Followers'),
+          },
           { label: 'Following', value: profile.followingCount, onPress: open('Following') },
         ]}
       />

@@ -19,7 +19,7 @@ header,footer{color:${palette.card};text-align:center}header{font-size:24px;font
 svg{width:72px;display:block;margin:auto}footer,dl,small{font-size:14px}
 main{max-width:420px;margin:20px auto;padding:24px 20px;border-radius:24px;
 background:${palette.card};display:grid;gap:20px}
-h1{font-size:16px;font-weight:500}h1 b{display:block;font-size:36px;line-height:1.3}
+h1{font-size:16px;font-weight:500}h1 b{display:block;font-size:min(36px,9vw);line-height:1.3}
 .ask{text-align:center}.ask p,dt,small{color:${palette.muted}}
 .notice{padding:14px 16px;border-radius:12px}.notice b{display:block;font-size:18px}${tones}
 form{display:grid;gap:8px}label,dd{font-weight:700}#error{color:${statusColours.bad.ink}}
