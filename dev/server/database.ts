@@ -39,5 +39,8 @@ export async function createScratchDatabase(template = 'template0') {
   const name = `bwalo_scratch_${randomBytes(6).toString('hex')}`;
   const url = withName(devDatabaseUrl(), name);
   await runSql(withName(url, 'postgres'), `CREATE DATABASE ${name} TEMPLATE ${template}`);
-  return { url, drop: () => runSql(withName(url, 'postgres'), `DROP DATABASE ${name} WITH (FORCE)`) };
+  return {
+    url,
+    drop: () => runSql(withName(url, 'postgres'), `DROP DATABASE ${name} WITH (FORCE)`),
+  };
 }
